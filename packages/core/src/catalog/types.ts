@@ -91,6 +91,18 @@ export interface FinisherRows {
   elapsed_min: (number | null)[][];
 }
 
+/** All that it takes to plan a course. The body of `GET /catalog/courses/{slug}`. */
+export interface CourseData {
+  course: Course;
+  rows: FinisherRows;
+}
+
+/** The catalog that ships with the app and the server, loaded a course at a time. */
+export interface BundledCatalog {
+  loadIndex(): Promise<CatalogIndex>;
+  loadCourse(slug: string): Promise<CourseData | null>;
+}
+
 /** One runner's result. Both lists have an entry for every station before the finish. */
 export interface RunnerResult {
   /** `null` for a runner who dropped. */

@@ -1,0 +1,74 @@
+import { median } from 'simple-statistics';
+import type { Course, FinisherRows } from '../catalog/types';
+import type { PlanContent, PlanMode, PlanSplit } from '../plan/types';
+import { forceRising, placeUntimed } from './arrivals';
+import { finishAtPercentile } from './percentiles';
+import { findReference, type Reference } from './reference';
+
+/** With fewer reference finishers timed at a station, its arrival is estimated. */
+const MIN_TIMED_FINISHERS = 5;
+
+export interface PlanTarget {
+  mode: PlanMode;
+  /** Minutes, or a percentile. */
+  value: number;
+}
+
+export type GeneratedSplit = Pick<
+  PlanSplit,
+  'station_id' | 'planned_elapsed_min' | 'edited' | 'estimated'
+>;
+
+/** Also the body of `POST /plans/generate`. */
+export interface GeneratedPlan extends Pick<
+  PlanContent,
+  'mode' | 'target_finish_min' | 'target_percentile' | 'reference_count' | 'used_all_finishers'
+> {
+  /** How far from the target the reference finishers lie at most, as a share of it. */
+  reference_band: number | null;
+  splits: GeneratedSplit[];
+}
+
+/** A composite row counts once for each runner that it stands for. */
+function medianShare(
+  rows: FinisherRows,
+  elapsedMin: (number | null)[],
+  { firstRow, endRow }: Reference,
+): number | null {
+  const shares: number[] = [];
+  for (let row = firstRow; row < endRow; row++) {
+    const arrivalMin = elapsedMin[row] ?? null;
+    if (arrivalMin === null) continue;
+    const share = arrivalMin / rows.finish_min[row]!;
+    for (let left = rows.runner_count[row]!; left > 0; left--) shares.push(share);
+  }
+  return shares.length >= MIN_TIMED_FINISHERS ? median(shares) : null;
+}
+
+/** The target must have passed `targetProblem`. */
+export function generatePlan(
+  { stations, finish_percentiles_min }: Pick<Course, 'stations' | 'finish_percentiles_min'>,
+  rows: FinisherRows,
+  { mode, value }: PlanTarget,
+): GeneratedPlan {
+  const targetMin = mode === 'time' ? value : finishAtPercentile(finish_percentiles_min, value);
+  const reference = findReference(rows, targetMin);
+  const shares = [...rows.elapsed_min.map((column) => medianShare(rows, column, reference)), 1];
+  const timedMin = shares.map((share) => (share === null ? null : share * targetMin));
+  const arrivalsMin = forceRising(stations, placeUntimed(stations, timedMin));
+
+  return {
+    mode,
+    target_finish_min: targetMin,
+    target_percentile: mode === 'percentile' ? value : null,
+    reference_count: reference.finisherCount,
+    reference_band: reference.band,
+    used_all_finishers: reference.band === null,
+    splits: stations.map(({ id }, index) => ({
+      station_id: id,
+      planned_elapsed_min: arrivalsMin[index]!,
+      edited: false,
+      estimated: shares[index] === null,
+    })),
+  };
+}
