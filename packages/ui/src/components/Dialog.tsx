@@ -1,0 +1,127 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAction } from '../hooks/useAction';
+import { useIsWide } from '../hooks/useIsWide';
+import { makeStyles } from '../theme/theme';
+import { radius, size, space } from '../theme/tokens';
+import { Button, IconButton } from './Button';
+import { Row } from './Layout';
+import { ErrorNotice } from './Notice';
+import { Heading, Text } from './Text';
+
+interface DialogProps {
+  title: string;
+  onClose(): void;
+  /** For a menu of `ListRow`s. */
+  flush?: boolean;
+  children: ReactNode;
+  testID?: string;
+}
+
+/**
+ * A bottom sheet on a phone, centred on a wide screen; render it only while it is open. A touch
+ * outside does not close it, so a slip of the thumb loses no typed text.
+ */
+export function Dialog({ title, onClose, flush, children, testID }: DialogProps): ReactElement {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, isWide && styles.centred, { paddingTop: insets.top + space.lg }]}
+      >
+        <View style={[styles.sheet, isWide && styles.floating]} testID={testID}>
+          <Row justify="space-between" style={styles.header}>
+            <Heading variant="figure">{title}</Heading>
+            <IconButton icon="close" label="Close" onPress={onClose} testID="dialog.close" />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              !flush && styles.content,
+              { paddingBottom: insets.bottom + space.lg },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface ConfirmDialogProps extends Pick<DialogProps, 'title' | 'onClose'> {
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  /** The dialog closes when this succeeds, and shows the error when it fails. */
+  onConfirm(): unknown;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  destructive,
+  onConfirm,
+  onClose,
+  children,
+}: ConfirmDialogProps): ReactElement {
+  const confirm = useAction(async () => {
+    await onConfirm();
+    onClose();
+  });
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <Text testID="confirm.message">{message}</Text>
+      {children}
+      <ErrorNotice error={confirm.error} testID="confirm.error" />
+      <Row wrap>
+        <Button grow label={cancelLabel} onPress={onClose} testID="confirm.no" />
+        <Button
+          grow
+          kind={destructive ? 'danger' : 'primary'}
+          label={confirmLabel}
+          busy={confirm.busy}
+          onPress={confirm.run}
+          testID="confirm.yes"
+        />
+      </Row>
+    </Dialog>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: colors.scrim,
+  },
+  centred: { justifyContent: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: size.narrowPage,
+    flexShrink: 1,
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    boxShadow: '0 8px 32px rgba(0, 0, 0, 0.3)',
+  },
+  floating: { maxWidth: size.dialog, borderRadius: radius.sheet, marginBottom: space.lg },
+  header: { paddingLeft: space.lg, padding: space.sm },
+  content: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.xs },
+}));

@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { useIsWide } from '../hooks/useIsWide';
+import { space, type Space } from '../theme/tokens';
+
+export interface StackProps extends ViewProps {
+  gap?: Space;
+  align?: ViewStyle['alignItems'];
+  /** Takes the room that its siblings leave. */
+  grow?: boolean;
+}
+
+export function Stack({ gap = 'md', align, grow, style, ...rest }: StackProps): ReactElement {
+  return (
+    <View {...rest} style={[{ gap: space[gap], alignItems: align }, grow && styles.grow, style]} />
+  );
+}
+
+interface RowProps extends StackProps {
+  justify?: ViewStyle['justifyContent'];
+  wrap?: boolean;
+}
+
+export function Row({ justify, wrap, style, ...rest }: RowProps): ReactElement {
+  return (
+    <Stack
+      gap="sm"
+      align="center"
+      {...rest}
+      style={[styles.row, wrap && styles.wrap, { justifyContent: justify }, style]}
+    />
+  );
+}
+
+interface ColumnsProps {
+  first: ReactNode;
+  second: ReactNode;
+  /** The first column's share of a wide screen. */
+  firstShare?: number;
+}
+
+/** Side by side on a wide screen, one above the other on a phone. */
+export function Columns({ first, second, firstShare = 0.4 }: ColumnsProps): ReactElement {
+  const isWide = useIsWide();
+  return (
+    <Stack gap={isWide ? 'xl' : 'lg'} style={isWide && styles.row}>
+      <Stack gap="lg" style={isWide && { flex: firstShare }}>
+        {first}
+      </Stack>
+      <Stack gap="lg" style={isWide && { flex: 1 - firstShare }}>
+        {second}
+      </Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});
