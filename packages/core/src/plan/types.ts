@@ -25,12 +25,14 @@ export type PlanCourse = Pick<
 /** The access marks start as the catalog's and are the runner's to change. */
 export interface PlanSplit extends StationAccess {
   station_id: string;
-  /** Arrival, counted from the runner's own start. */
+  /** Arrival in whole minutes, counted from the runner's own start. */
   planned_elapsed_min: number;
   /** The runner changed the segment that ends here. */
   edited: boolean;
   /** What those changes add to the segment (negative if they shorten it); the forecast adds it too. */
   added_min: number;
+  /** Time already lost when the rest was rescaled mid-race. It is in the segment, but is not run. */
+  carried_min: number;
   /** Too few finishers were timed here, so it is placed between its neighbours. */
   estimated: boolean;
   note: string;
