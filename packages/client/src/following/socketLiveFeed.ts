@@ -1,4 +1,7 @@
-import { CREW_SECRET_HEADER, parseFeedMessage } from '@pace/core/sharing/protocol';
+import { CREW_SECRET_HEADER } from '@pace/core/sharing/protocol';
+import type { FeedMessage, ViewMessage } from '@pace/core/sharing/types';
+import { ServerError } from '../http/errors';
+import { sendRequest } from '../http/request';
 import type { ServerLink } from '../platform/platform';
 import type { FeedAccess, LiveFeed } from './liveFeed';
 
@@ -6,34 +9,37 @@ function feedPath({ kind, token, followId }: FeedAccess, suffix: '' | '/stream')
   return kind === 'crew' ? `/crew-link${suffix}` : `/shares/${token}${suffix}?follow=${followId}`;
 }
 
+function refusalAsMessage(error: unknown): FeedMessage {
+  const code = error instanceof ServerError && error.code;
+  if (code === 'not_shared' || code === 'throttled') return { type: code };
+  throw error;
+}
+
 export function createSocketLiveFeed(link: ServerLink): LiveFeed {
   return {
-    async read(access) {
-      const response = await link.fetch(link.serverUrl + feedPath(access, ''), {
+    read: (access) =>
+      sendRequest<ViewMessage>(link, {
+        method: 'GET',
+        path: feedPath(access, ''),
         headers: access.kind === 'crew' ? { [CREW_SECRET_HEADER]: access.token } : {},
-      });
-      const message = parseFeedMessage(await response.text());
-      if (!message) throw new Error('The answer did not come from our server.');
-      return message;
-    },
+      }).catch(refusalAsMessage),
 
     listen(access, events) {
-      let wanted = true;
+      let isWanted = true;
       const url = link.serverUrl.replace(/^http/, 'ws') + feedPath(access, '/stream');
       const socket = link.openSocket(url, {
         onOpen() {
-          if (access.kind === 'crew') socket.send(access.token);
+          if (isWanted && access.kind === 'crew') socket.send(access.token);
         },
         onMessage(text) {
-          const message = parseFeedMessage(text);
-          if (wanted && message) events.onMessage(message);
+          if (isWanted) events.onMessage(JSON.parse(text) as FeedMessage);
         },
         onClose() {
-          if (wanted) events.onDown();
+          if (isWanted) events.onDown();
         },
       });
       return () => {
-        wanted = false;
+        isWanted = false;
         socket.close();
       };
     },
