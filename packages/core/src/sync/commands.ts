@@ -1,4 +1,5 @@
 import type {
+  Plan,
   PlanContent,
   PlanCourse,
   PlanStatus,
@@ -7,6 +8,7 @@ import type {
   RecordSource,
 } from '../plan/types';
 import type { Instant } from '../time/types';
+import { recordsOf } from './records';
 
 /** One change to one plan, as a screen asks for it. */
 export type PlanChange =
@@ -31,11 +33,28 @@ export type PlanChange =
     }
   | { type: 'record.remove'; record_ids: string[] };
 
-/** A change as it waits in the outbox and travels to the server. It never changes once made. */
-export type Command = PlanChange & {
+export interface CommandStamp {
   id: string;
   plan_id: string;
   /** By the device's clock: data, never ordering. */
   issued_at: Instant;
   issued_offline: boolean;
-};
+}
+
+/** The race as the user saw it when they chose to erase it. */
+export interface SeenRace {
+  seen_started_at?: Instant | null;
+  seen_record_ids?: string[];
+}
+
+/** A change as it waits in the outbox and travels to the server. It never changes once made. */
+export type Command = PlanChange & CommandStamp & SeenRace;
+
+export type CommandOf<Type extends Command['type']> = Extract<Command, { type: Type }>;
+
+export function issueCommand(change: PlanChange, plan: Plan | null, stamp: CommandStamp): Command {
+  const erasesRace = change.type === 'plan.delete' || change.type === 'race.return_to_draft';
+  if (!plan || !erasesRace) return { ...change, ...stamp };
+  const seen_record_ids = recordsOf(plan).map(({ id }) => id);
+  return { seen_record_ids, ...change, ...stamp, seen_started_at: plan.started_at };
+}
