@@ -42,3 +42,28 @@ function sameWeekendIn(year: number, known: DateTime): LocalDate {
   // Not every year has a fifth Friday in that month; the last one stands in.
   return toLocalDate(day.month === known.month ? day : day.minus({ weeks: 1 }));
 }
+
+export interface CalendarMonth {
+  title: string;
+  /** Monday first, with `null` for the days of other months. */
+  weeks: (LocalDate | null)[][];
+  previous: LocalDate;
+  next: LocalDate;
+}
+
+/** The calendar's page that holds this date. */
+export function calendarMonth(date: LocalDate): CalendarMonth {
+  const first = calendarDay(date).set({ day: 1 });
+  const next = first.plus({ months: 1 });
+  const weeks: CalendarMonth['weeks'] = [];
+  for (let monday = first.set({ weekday: 1 }); monday < next; monday = monday.plus({ weeks: 1 })) {
+    const days = Array.from({ length: 7 }, (_, index) => monday.plus({ days: index }));
+    weeks.push(days.map((day) => (day.month === first.month ? toLocalDate(day) : null)));
+  }
+  return {
+    title: first.toFormat('LLLL yyyy'),
+    weeks,
+    previous: toLocalDate(first.minus({ months: 1 })),
+    next: toLocalDate(next),
+  };
+}

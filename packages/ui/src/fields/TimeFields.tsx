@@ -1,0 +1,30 @@
+import { parseClockTime } from '@pace/core/time/parseClockTime';
+import { parseDuration, parseTarget } from '@pace/core/time/parseDuration';
+import type { ReactElement } from 'react';
+import { ParsedField, type FieldProps } from './ParsedField';
+
+/** Any time can be typed as up to four digits, so a phone needs only its number pad. */
+export const numberPad = { inputMode: 'numeric', selectTextOnFocus: true } as const;
+
+function hasFourDigits(text: string): boolean {
+  return text.replace(/\D/g, '').length === 4;
+}
+
+/** A time of day. Read it with `parseClockTime`. */
+export function ClockTimeField(props: FieldProps): ReactElement {
+  return (
+    <ParsedField {...numberPad} {...props} parse={parseClockTime} isFullyTyped={hasFourDigits} />
+  );
+}
+
+/** A finish time, where a bare `28` is hours. Read it with `parseTarget`. */
+export function TargetField(props: FieldProps): ReactElement {
+  return <ParsedField {...numberPad} {...props} parse={parseTarget} isFullyTyped={hasFourDigits} />;
+}
+
+/** A stop or a drive, where a bare `45` is minutes. Read it with `parseDuration`. */
+export function DurationField(props: FieldProps): ReactElement {
+  return (
+    <ParsedField {...numberPad} {...props} parse={parseDuration} isFullyTyped={hasFourDigits} />
+  );
+}
