@@ -1,4 +1,4 @@
-import { number, type NumberSchema } from 'yup';
+import { number } from 'yup';
 import { formatPlanClock } from '../plan/table';
 import type { RecordKind } from '../plan/types';
 import { addMinutes, MIN_PER_DAY, toEpochMs, toInstant } from '../time/instant';
@@ -37,10 +37,10 @@ export interface TimeChoices {
 export function readTypedTime(text: string, span: TimeSpan): Parsed<TimeChoices> {
   const time = parseClockTime(text);
   if (!time.ok) return time;
-  const schema = epochMsSchema(span);
+  const epochMsInSpan = number().min(toEpochMs(span.from)).max(toEpochMs(span.to));
   const moments = instantsWithin(time.value, span, span.zone)
     .map((at) => (span.sharesFirstMinute ? latest(at, span.from) : at))
-    .filter((at) => schema.isValidSync(toEpochMs(at)));
+    .filter((at) => epochMsInSpan.isValidSync(toEpochMs(at)));
   const assumed = moments.findLast((at) => toEpochMs(at) <= toEpochMs(span.likelyBy)) ?? moments[0];
   return assumed === undefined ? refuse(span.rule) : accept({ moments, assumed });
 }
