@@ -10,7 +10,7 @@ const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const MAX_LABEL_LENGTH = 200;
 const MAX_ZONE_CHANGES = 400;
 
-const id = string().required().matches(UUID, '${path} must be a UUID in lower case');
+export const idSchema = string().required().matches(UUID, '${path} must be a UUID in lower case');
 const label = string()
   .required()
   .max(MAX_LABEL_LENGTH)
@@ -35,7 +35,7 @@ const position = {
 const stationSchema = object({
   ...position,
   ...access,
-  id,
+  id: idSchema,
   seq: number().required().integer().min(1).max(PLAN_LIMITS.stations),
   name: label,
   cum_km: distanceKm,
@@ -46,7 +46,7 @@ const stationSchema = object({
 }).noUnknown();
 
 export const planCourseSchema: ObjectSchema<PlanCourse> = object({
-  id,
+  id: idSchema,
   slug: label,
   race_name: label,
   distance_label: label,
@@ -85,7 +85,7 @@ export const planCourseSchema: ObjectSchema<PlanCourse> = object({
 
 const splitSchema = object({
   ...access,
-  station_id: id,
+  station_id: idSchema,
   planned_elapsed_min: wholeMin.required(),
   edited: boolean().required(),
   added_min: wholeMin.required().min(-PLAN_LIMITS.finishMin),

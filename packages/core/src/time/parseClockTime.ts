@@ -1,12 +1,12 @@
 import { accept, refuse, tidyTyped, type Parsed } from './parsed';
 import type { LocalTime } from './types';
 
-const CLOCK_TIME =
-  /^(\d{1,2})(?: ?[:.,h]? ?(\d\d)(?:[:.][0-5]\d)?)?[:.h]? ?(?:([ap])(?:\.? ?m\.?)?)?$/;
+const CLOCK_TIME = /^(\d{1,2})(?: ?[:.,h]? ?(\d\d))?[:.h]? ?(?:([ap])(?:\.? ?m\.?)?)?$/;
+const WITH_SECONDS = /^(\d{1,2}:\d\d):[0-5]\d/;
 
 /** `12:45`, `1245`, `12.45` and `12:45 pm` are all 12:45. With no am or pm it is a 24-hour time. */
 export function parseClockTime(text: string): Parsed<LocalTime> {
-  const parts = CLOCK_TIME.exec(tidyTyped(text));
+  const parts = CLOCK_TIME.exec(tidyTyped(text).replace(WITH_SECONDS, '$1'));
   if (!parts) return refuse('Type a time of day, such as 07:45 or 1945.');
 
   const [, typedHour, minute = '00', half] = parts;
