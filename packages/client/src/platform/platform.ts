@@ -1,4 +1,4 @@
-import type { BundledCatalog } from '../catalog/types';
+import type { BundledCatalog } from '@pace/core/catalog/types';
 import type { LiveFeed } from '../following/liveFeed';
 import type { AuthClient } from '../session/authClient';
 import type {

@@ -1,18 +1,13 @@
 import { median } from 'simple-statistics';
 import type { Course, FinisherRows } from '../catalog/types';
-import type { PlanContent, PlanMode, PlanSplit } from '../plan/types';
+import type { PlanContent, PlanSplit } from '../plan/types';
 import { forceRising, placeUntimed } from './arrivals';
 import { finishAtPercentile } from './percentiles';
 import { findReference, type Reference } from './reference';
+import type { PlanTarget } from './target';
 
 /** With fewer reference finishers timed at a station, its arrival is estimated. */
 const MIN_TIMED_FINISHERS = 5;
-
-export interface PlanTarget {
-  mode: PlanMode;
-  /** Minutes, or a percentile. */
-  value: number;
-}
 
 export type GeneratedSplit = Pick<
   PlanSplit,

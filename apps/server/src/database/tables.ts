@@ -1,0 +1,10 @@
+import type { AccountTables } from '../account/tables';
+import type { CatalogTables } from '../catalog/tables';
+import type { RequestTables } from '../requests/tables';
+
+/** One line for each feature that has tables. */
+// prettier-ignore
+export type Tables =
+  & AccountTables
+  & CatalogTables
+  & RequestTables;

@@ -1,0 +1,40 @@
+import type { PlanMode } from '../plan/types';
+import { formatElapsed } from '../time/format';
+import { accept, refuse, tidyTyped, type Parsed } from '../time/parsed';
+import { parseTarget } from '../time/parseDuration';
+import { MAX_TARGET_PERCENTILE, MIN_TARGET_PERCENTILE, targetRange } from './percentiles';
+
+export interface PlanTarget {
+  mode: PlanMode;
+  /** Minutes, or a percentile. */
+  value: number;
+}
+
+const PERCENTILE_HELP = 'Give a whole percentile from 1 to 99. 10 is faster than 90% of finishers.';
+const TYPED_PERCENTILE = /^(?:top ?)?(\d{1,3})(?:[.,]0*)? ?(?:%|st|nd|rd|th)?$/;
+
+/** Why no plan can be made for the target, in words for the runner, or `null` if one can. */
+export function targetProblem(tableMin: number[], { mode, value }: PlanTarget): string | null {
+  if (mode === 'percentile') {
+    const isInRange = value >= MIN_TARGET_PERCENTILE && value <= MAX_TARGET_PERCENTILE;
+    return Number.isInteger(value) && isInRange ? null : PERCENTILE_HELP;
+  }
+  const { fastestMin, slowestMin } = targetRange(tableMin);
+  if (value >= fastestMin && value <= slowestMin) return null;
+  const range = `${formatElapsed(fastestMin)} to ${formatElapsed(slowestMin)}`;
+  return `Choose a finish time from ${range}, the range of this course’s past finishers.`;
+}
+
+function parsePercentile(text: string): Parsed<number> {
+  const digits = TYPED_PERCENTILE.exec(tidyTyped(text))?.[1];
+  return digits === undefined ? refuse(PERCENTILE_HELP) : accept(Number(digits));
+}
+
+/** A target as the runner typed it. */
+export function readTarget(tableMin: number[], mode: PlanMode, text: string): Parsed<PlanTarget> {
+  const parsed = mode === 'time' ? parseTarget(text) : parsePercentile(text);
+  if (!parsed.ok) return parsed;
+  const target = { mode, value: parsed.value };
+  const problem = targetProblem(tableMin, target);
+  return problem === null ? accept(target) : refuse(problem);
+}
