@@ -1,0 +1,37 @@
+import { runUntilStopped } from '@pace/server/process';
+import { startServer } from '@pace/server/server';
+import { readSettings, SetupError } from '@pace/server/settings';
+import { bundledCatalog } from '../catalog/index';
+import { createDatabaseIfMissing, localDatabaseUrl } from './database';
+import { startMailCatcher, type CaughtMail } from './mailCatcher';
+import { serveDevWebsite } from './website';
+
+function printMail({ to, subject, text }: CaughtMail): void {
+  console.log(`\nMail to ${to}: ${subject}\n${text.trim().replace(/^/gm, '  | ')}\n`);
+}
+
+function explainDatabaseFault({ message, code }: NodeJS.ErrnoException): never {
+  throw new SetupError(
+    `Cannot use PostgreSQL (${message || code}). Start it, or set DATABASE_URL to an address such as postgres://user:password@localhost:5432/pace_planner`,
+  );
+}
+
+await runUntilStopped(async () => {
+  const mailCatcher = await startMailCatcher(printMail);
+  const port = process.env.PORT || '3000';
+  const settings = readSettings({
+    HOST: 'localhost',
+    LOG_LEVEL: 'warn',
+    PUBLIC_URL: `http://localhost:${port}`,
+    ...process.env,
+    PORT: port,
+    DATABASE_URL: process.env.DATABASE_URL || localDatabaseUrl('pace_planner'),
+    SMTP_URL: mailCatcher.smtpUrl,
+  });
+  await createDatabaseIfMissing(settings.databaseUrl).catch(explainDatabaseFault);
+  const server = await startServer({ settings, website: serveDevWebsite, bundledCatalog });
+
+  console.log(`\nPace Planner is running at ${settings.publicUrl}`);
+  console.log('Mail is not delivered. It is printed here.');
+  return { close: () => server.close().then(mailCatcher.close) };
+});
