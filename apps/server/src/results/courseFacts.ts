@@ -3,8 +3,10 @@ import type { LocalDate, LocalTime } from '@pace/core/time/types';
 import { DateTime, IANAZone } from 'luxon';
 import { array, object, string } from 'yup';
 import { blamingPath, InputError } from './inputError';
-import { readText } from './table';
+import { readText, requireUtf8 } from './table';
 import { cutoffText, positionFields, toMinutes, validate, wholeNumber } from './validation';
+
+export type TimeBasis = 'elapsed' | 'clock';
 
 export interface YearFacts {
   year: number;
@@ -13,6 +15,8 @@ export interface YearFacts {
   start_time_local: LocalTime | null;
   coverage: Coverage;
   finishers_in_race: number | null;
+  /** Needed only for a file that doesn't show which it holds. */
+  times: TimeBasis | null;
 }
 
 /** `course.json`, validated. */
@@ -46,11 +50,12 @@ const yearSchema = object({
     .test(
       'date',
       '${path} must be a date, such as 2025-06-28',
-      (date) => date == null || DateTime.fromFormat(date, 'yyyy-MM-dd').isValid,
+      (date) => typeof date !== 'string' || DateTime.fromFormat(date, 'yyyy-MM-dd').isValid,
     )
     .nullable()
     .default(null),
   start_time_local: startTime,
+  times: text.oneOf<TimeBasis>(['elapsed', 'clock']).nullable().default(null),
   coverage: text.oneOf<Coverage>(['starters', 'finishers', 'sample']).required(),
   finishers_in_race: wholeNumber
     .min(0)
@@ -87,6 +92,7 @@ const factsSchema = object({
   .typeError(NOT_AN_OBJECT);
 
 function parseJson(json: string): { years?: object } {
+  requireUtf8(json);
   try {
     return JSON.parse(json) as { years?: object };
   } catch (error) {

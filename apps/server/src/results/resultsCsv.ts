@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { formatSeconds } from './seconds';
 import type { CourseStation, Runner } from './types';
 
 interface TimeColumn {
@@ -7,11 +8,7 @@ interface TimeColumn {
 }
 
 function formatTime(minutes: number | null | undefined): string {
-  if (minutes == null) return '';
-  const seconds = Math.round(Math.abs(minutes) * 60);
-  const twoDigits = (count: number): string => String(Math.floor(count) % 60).padStart(2, '0');
-  const sign = minutes < 0 ? '-' : '';
-  return `${sign}${Math.floor(seconds / 3600)}:${twoDigits(seconds / 60)}:${twoDigits(seconds)}`;
+  return typeof minutes === 'number' ? formatSeconds(minutes * 60) : '';
 }
 
 function timedColumns(runners: Runner[], stations: CourseStation[]): TimeColumn[] {
@@ -20,7 +17,7 @@ function timedColumns(runners: Runner[], stations: CourseStation[]): TimeColumn[
     { heading: `${name} out`, minutesOf: (runner) => runner.departure_min[index] },
   ]);
   const timedHeadings = columns
-    .filter((column) => runners.some((runner) => column.minutesOf(runner) != null))
+    .filter((column) => runners.some((runner) => column.minutesOf(runner) !== null))
     .map(({ heading }) => heading);
   // By heading, so that a station passed twice keeps both columns and can be told apart.
   return columns.filter(({ heading }) => timedHeadings.includes(heading));

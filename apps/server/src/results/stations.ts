@@ -1,50 +1,104 @@
-import { object, string } from 'yup';
-import { blamingPath } from './inputError';
-import { readRows } from './table';
+import { cleanLine } from '@pace/core/text/clean';
+import { boolean, object, string } from 'yup';
+import { blamingPath, InputError } from './inputError';
+import { quoteAll } from './remarks';
+import { parseCsv, readText, requireUtf8, requireWithinHeader } from './table';
 import type { CourseStation } from './types';
 import { cutoffText, decimal, metres, positionFields, toMinutes, validate } from './validation';
+import { toWords } from './words';
 
-const yesOrNo = string()
-  .lowercase()
-  .oneOf(['yes', 'no'], '${path} must be yes, no or empty')
-  .optional();
+const MAX_STATIONS = 200;
+const LONGEST_NAME = 200;
+
+const yesOrNo = boolean()
+  .transform((value: unknown) => {
+    if (typeof value !== 'string' || !/^(y|yes|n|no)$/i.test(value)) return value;
+    return /^y/i.test(value);
+  })
+  .typeError('${path} must be yes, no or empty')
+  .nullable()
+  .default(null);
 
 const stationSchema = object({
-  name: string().max(200).required(),
-  cum_km: decimal.positive().max(5000).required(),
+  name: string()
+    .max(LONGEST_NAME)
+    .matches(/[\p{L}\p{N}]/u, '${path} must have a letter or a digit')
+    .required(),
+  cum_km: decimal.positive().max(1000).required(),
   seg_gain_m: metres.min(0),
   seg_loss_m: metres.min(0),
   cutoff_elapsed: cutoffText,
   crew: yesOrNo,
   pacer: yesOrNo,
   drop_bag: yesOrNo,
-  aliases: string().default(''),
+  aliases: string().max(2000).default(''),
   ...positionFields,
 });
 
+const COLUMNS = ['seq', ...Object.keys(stationSchema.fields)];
+
+type StationFacts = Omit<CourseStation, 'seq' | 'is_finish'>;
+
+function toColumnNames(cells: string[]): string[] {
+  return cells.map((cell) => toWords(cell).replaceAll(' ', '_'));
+}
+
+/** A misspelt column would otherwise turn every cutoff or crew station into "unknown". */
+function requireKnownColumns(names: string[]): void {
+  const strange = names.filter(
+    (name, at) => name && (!COLUMNS.includes(name) || names.indexOf(name) < at),
+  );
+  if (strange.length === 0) return;
+  throw new InputError(
+    `Unknown or repeated columns: ${quoteAll(strange)}. The columns are ${COLUMNS.join(', ')}.`,
+  );
+}
+
+function toStation(cells: string[], names: string[], rowNumber: number): StationFacts {
+  requireWithinHeader(cells, names.length, rowNumber);
+  const record = Object.fromEntries(names.map((name, at) => [name, cells[at] || undefined]));
+  const { cutoff_elapsed, aliases, ...station } = validate(
+    stationSchema,
+    record,
+    `Row ${rowNumber}: `,
+  );
+  return {
+    ...station,
+    name: cleanLine(station.name, LONGEST_NAME).normalize(),
+    cutoff_elapsed_min: cutoff_elapsed === null ? null : toMinutes(cutoff_elapsed),
+    aliases: aliases.split(/\s*\|\s*/).filter(Boolean),
+  };
+}
+
+function toStations(rows: string[][]): CourseStation[] {
+  const headerIndex = rows.findIndex((cells) => toColumnNames(cells).includes('cum_km'));
+  if (headerIndex < 0) throw new InputError('No row is a header with "name" and "cum_km".');
+  const names = toColumnNames(rows[headerIndex] ?? []);
+  requireKnownColumns(names);
+
+  const body = [...rows.entries()].filter(
+    ([index, cells]) => index > headerIndex && cells.some(Boolean),
+  );
+  if (body.length < 2 || body.length > MAX_STATIONS) {
+    throw new InputError(`A course needs 2 to ${MAX_STATIONS} stations, the finish included.`);
+  }
+  let previousKm = 0;
+  return body.map(([index, cells], position) => {
+    const station = toStation(cells, names, index + 1);
+    if (station.cum_km <= previousKm) {
+      throw new InputError(
+        `Row ${index + 1}: cum_km must be more than the ${previousKm} before it. List the stations in course order.`,
+      );
+    }
+    previousKm = station.cum_km;
+    return { ...station, seq: position + 1, is_finish: position === body.length - 1 };
+  });
+}
+
 export function readStations(path: string): Promise<CourseStation[]> {
   return blamingPath(path, async () => {
-    const [header = [], ...rows] = await readRows(path);
-    return rows.map((cells, index) => {
-      const record = Object.fromEntries(header.map((name, at) => [name, cells[at] || undefined]));
-      const { cutoff_elapsed, crew, pacer, drop_bag, aliases, ...station } = validate(
-        stationSchema,
-        record,
-        `Row ${index + 2}: `,
-      );
-      return {
-        ...station,
-        seq: index + 1,
-        is_finish: index === rows.length - 1,
-        cutoff_elapsed_min: cutoff_elapsed === null ? null : toMinutes(cutoff_elapsed),
-        crew: crew ? crew === 'yes' : null,
-        pacer: pacer ? pacer === 'yes' : null,
-        drop_bag: drop_bag ? drop_bag === 'yes' : null,
-        aliases: aliases
-          .split('|')
-          .map((alias) => alias.trim())
-          .filter(Boolean),
-      };
-    });
+    const text = await readText(path);
+    requireUtf8(text);
+    return toStations(parseCsv(text));
   });
 }

@@ -1,10 +1,84 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, stat } from 'node:fs/promises';
 import Papa from 'papaparse';
+import { InputError } from './inputError';
+import { readWorkbook } from './workbook';
 
-export async function readText(path: string): Promise<string> {
-  return new TextDecoder().decode(await readFile(path));
+export interface Sheet {
+  name: string;
+  /** Trimmed text. Blank rows stay, so that a row's number is the one in a spreadsheet. */
+  rows: string[][];
 }
 
-export async function readRows(path: string): Promise<string[][]> {
-  return Papa.parse<string[]>(await readText(path), { skipEmptyLines: 'greedy' }).data;
+const MAX_FILE_MB = 50;
+const MAX_ROWS = 250_000;
+const MAX_CELLS = 15_000_000;
+const DELIMITERS = [',', ';', '\t'];
+
+async function readBytes(path: string): Promise<Buffer> {
+  if ((await stat(path)).size > MAX_FILE_MB * 1e6) {
+    throw new InputError(`This file is over the limit of ${MAX_FILE_MB} MB.`);
+  }
+  return readFile(path);
+}
+
+export async function readText(path: string): Promise<string> {
+  return new TextDecoder().decode(await readBytes(path));
+}
+
+/** Asked only of text that is kept, so that a garbled runner's name does no harm. */
+export function requireUtf8(text: string): void {
+  if (text.includes('\uFFFD') || text.includes('\0')) {
+    throw new InputError('This is not UTF-8 text. Save it as UTF-8 ("CSV UTF-8" in Excel).');
+  }
+}
+
+function requireAtMost(limit: number, count: number, things: string): void {
+  if (count <= limit) return;
+  throw new InputError(`This file is over the limit of ${limit.toLocaleString('en')} ${things}.`);
+}
+
+function countOf(character: string, text: string): number {
+  let count = 0;
+  for (let at = text.indexOf(character); at >= 0; at = text.indexOf(character, at + 1)) count++;
+  return count;
+}
+
+/** Papa Parse's own guess rests on the first ten rows, where a title misleads it. */
+function commonestDelimiter(text: string): string {
+  const unquoted = text.slice(0, 100_000).replace(/"[^"\n]*"/g, '');
+  return DELIMITERS.reduce((a, b) => (countOf(b, unquoted) > countOf(a, unquoted) ? b : a));
+}
+
+export function parseCsv(fileText: string): string[][] {
+  if (fileText.includes('\0')) requireUtf8(fileText);
+  requireAtMost(MAX_ROWS, countOf('\n', fileText) || countOf('\r', fileText), 'rows');
+  const delimiter = commonestDelimiter(fileText);
+  requireAtMost(MAX_CELLS, countOf(delimiter, fileText) + countOf('\r', fileText), 'cells');
+
+  const text = fileText.replace(/\r\n?/g, '\n');
+  const { data, errors } = Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    transform: (cell) => cell.trim(),
+  });
+  if (errors[0]) {
+    throw new InputError(`Row ${(errors[0].row ?? 0) + 1} has a stray quotation mark. Remove it.`);
+  }
+  return data;
+}
+
+export async function readSheets(path: string): Promise<Sheet[]> {
+  if (/\.(xls|ods|pdf|numbers)$/i.test(path)) throw new InputError('Save it as CSV or XLSX first.');
+  if (!/\.xlsx$/i.test(path)) return [{ name: '', rows: parseCsv(await readText(path)) }];
+  const sheets = await readWorkbook(await readBytes(path));
+  for (const { rows } of sheets) requireAtMost(MAX_ROWS, rows.length, 'rows');
+  return sheets;
+}
+
+/** A separator inside an unquoted cell pushes the rest of the row under the wrong headings. */
+export function requireWithinHeader(cells: string[], width: number, rowNumber: number): void {
+  if (!cells.slice(width).some(Boolean)) return;
+  throw new InputError(
+    `Row ${rowNumber} has more cells than the header. Put quotes around any cell that holds the separator.`,
+  );
 }

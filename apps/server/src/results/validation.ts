@@ -3,7 +3,7 @@ import { InputError } from './inputError';
 
 const NOT_A_NUMBER = '${path} must be a number';
 
-/** No figure of a course has thousands after a comma but metres, which have `metres` below. */
+/** Takes a decimal comma too. */
 export const decimal = number()
   .transform((value: number, text: unknown) =>
     typeof text === 'string' ? Number(text.replace(',', '.')) : value,

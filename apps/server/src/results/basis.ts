@@ -1,0 +1,124 @@
+import { median } from 'simple-statistics';
+import type { HeaderHints } from './columns';
+import type { TimeBasis } from './courseFacts';
+import type { Entry } from './entries';
+import { InputError } from './inputError';
+import { sinceStartS, type RaceClock } from './raceClock';
+import { DAY_S, formatSeconds, legS, withinDay } from './seconds';
+import type { Stamp } from './timeCell';
+
+export interface Evidence extends HeaderHints {
+  /** Rows from all over the file. */
+  entries: Entry[];
+  /** By slot: the distance from the start, with the climb counted in. */
+  effortKm: number[];
+  clock: RaceClock | null;
+}
+
+interface Split {
+  stamp: Stamp;
+  effortKm: number;
+}
+
+/**
+ * A field's pace to its first timed station, over its pace just after. The wrong basis adds or
+ * takes away hours on that first leg alone, which throws the ratio far outside this range.
+ */
+const BELIEVABLE_OPENING = { least: 0.4, most: 1.5 };
+/** The same for the last leg's pace, over the pace until then. */
+const BELIEVABLE_ENDING = { least: 0.5, most: 2.2 };
+
+const MORE_THAN_TYPOS = 0.05;
+
+function isMedianWithin(ratios: number[], { least, most }: typeof BELIEVABLE_OPENING): boolean {
+  return ratios.length === 0 || (median(ratios) >= least && median(ratios) <= most);
+}
+
+function splitsOf({ stamps }: Entry, effortKm: number[]): Split[] {
+  return stamps.flatMap((stamp, slot) => (stamp ? [{ stamp, effortKm: effortKm[slot] ?? 0 }] : []));
+}
+
+function opensBelievably({ entries, effortKm }: Evidence, clock: RaceClock | null): boolean {
+  const ratios = entries.flatMap((entry) => {
+    const [first, ...rest] = splitsOf(entry, effortKm);
+    const later =
+      first && (rest.find((split) => split.effortKm > 1.5 * first.effortKm) ?? rest.at(-1));
+    if (!first || !later || later.effortKm === first.effortKm) return [];
+    const openingS = clock ? sinceStartS(first.stamp, entry, clock) : first.stamp.seconds;
+    const nextS = withinDay(later.stamp.seconds - first.stamp.seconds) || DAY_S;
+    return [openingS / first.effortKm / (nextS / (later.effortKm - first.effortKm))];
+  });
+  return isMedianWithin(ratios, BELIEVABLE_OPENING);
+}
+
+function endsBelievably(
+  { entries, effortKm }: Evidence,
+  clock: RaceClock,
+  basis: TimeBasis,
+): boolean {
+  const ratios = entries.flatMap((entry) => {
+    const splits = splitsOf(entry, effortKm);
+    const finish = splits.pop();
+    const last = splits.at(-1);
+    if (!entry.stamps.at(-1) || !finish || !last) return [];
+    const lastS = splits.reduce(
+      (sumS, { stamp }) =>
+        sumS + legS(withinDay(sumS), withinDay(sinceStartS(stamp, entry, clock))),
+      0,
+    );
+    const finishS =
+      basis === 'clock' ? sinceStartS(finish.stamp, entry, clock) : finish.stamp.seconds;
+    return [
+      withinDay(finishS - lastS) /
+        (finish.effortKm - last.effortKm) /
+        ((lastS || 1) / last.effortKm),
+    ];
+  });
+  return isMedianWithin(ratios, BELIEVABLE_ENDING);
+}
+
+function shareOfRows(entries: Entry[], holds: (stamp: Stamp) => boolean): number {
+  const rows = entries.filter(({ stamps }) =>
+    stamps.slice(0, -1).some((stamp) => stamp && holds(stamp)),
+  );
+  return rows.length / entries.length;
+}
+
+function refusal({ entries: [entry] }: Evidence, cause: string): InputError {
+  const time = formatSeconds(entry?.stamps.find(Boolean)?.seconds ?? 0);
+  return new InputError(
+    `Row ${entry?.rowNumber}: ${time} and the other times ${cause}. Put the year in the file's name, and give that year in course.json its "start_time_local" and "times": "elapsed" or "clock".`,
+  );
+}
+
+/** Whether the stations' times are elapsed or on the clock. */
+export function decideBasis(evidence: Evidence): TimeBasis {
+  const { entries, clock, isCatalogFormat } = evidence;
+  if (shareOfRows(entries, ({ seconds }) => seconds > DAY_S) > MORE_THAN_TYPOS) return 'elapsed';
+  const fitsElapsed = opensBelievably(evidence, null);
+  const fitsClock = clock !== null && opensBelievably(evidence, clock);
+  const looksLikeClock = shareOfRows(entries, (stamp) => stamp.looksLikeClock) > 0.5;
+
+  if (fitsClock && (looksLikeClock || !fitsElapsed)) return 'clock';
+  if (looksLikeClock && !(clock && fitsElapsed)) {
+    throw refusal(evidence, 'are clock times that fit no known start');
+  }
+  if (isCatalogFormat || (fitsElapsed && (!fitsClock || clock?.startS === 0))) return 'elapsed';
+  throw refusal(
+    evidence,
+    fitsElapsed
+      ? 'could be elapsed times or clock times'
+      : 'fit neither as elapsed from the start nor as clock times',
+  );
+}
+
+/** Beside clock times the finish can be either. Its heading decides, unless the last leg objects. */
+export function decideFinishBasis(evidence: Evidence, clock: RaceClock): TimeBasis {
+  const finishes = evidence.entries.flatMap(({ stamps }) => stamps.at(-1) ?? []);
+  const overADay = finishes.filter(({ seconds }) => seconds > DAY_S);
+  if (overADay.length > MORE_THAN_TYPOS * finishes.length) return 'elapsed';
+  const [likely, other] = evidence.finishIsTotal
+    ? (['elapsed', 'clock'] as const)
+    : (['clock', 'elapsed'] as const);
+  return [likely, other].find((basis) => endsBelievably(evidence, clock, basis)) ?? likely;
+}

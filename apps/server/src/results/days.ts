@@ -1,0 +1,123 @@
+import { median } from 'simple-statistics';
+import type { Entry } from './entries';
+import { InputError } from './inputError';
+import { allowForClockChange, namesItsDay, sinceStartS, type RaceClock } from './raceClock';
+import { DAY_S, formatSeconds, legS, LONGEST_SLIP_S } from './seconds';
+
+/** Elapsed seconds by slot. */
+export type Times = (number | null)[];
+
+export interface Field {
+  /** By slot: when the middle of the field gets there. */
+  typicalS: number[];
+  cutoffS: number;
+  /** By slot; `null` where times are elapsed. */
+  clocks: (RaceClock | null)[];
+  /** Whether elapsed hours may have started again from 0 at 24. */
+  mayWrap: boolean;
+}
+
+/** Winners and the last runners, as shares of the typical time. */
+const FASTEST = 0.4;
+const SLOWEST = 1.6;
+const IMPOSSIBLY_FAST = 0.35;
+/** Timers list some finishers from after the cutoff. */
+const LATEST_FINISH_OF_CUTOFF = 1.1;
+/** Enough that a wrong arrival and departure at one station are outvoted. */
+const RECENT_TIMES = 5;
+/** A column with fewer of the runners than this may hold only mistakes. */
+const WELL_TIMED_SHARE = 0.1;
+
+function onNearestDay(seconds: number, expectedS: number, { cutoffS }: Field): number {
+  const lastDay = Math.floor((LATEST_FINISH_OF_CUTOFF * cutoffS - seconds) / DAY_S);
+  const nearestDay = Math.round((expectedS - seconds) / DAY_S);
+  return seconds + Math.max(0, Math.min(lastDay, nearestDay)) * DAY_S;
+}
+
+/** A runner's first time has no pace before it to say which day it fell on. */
+function onOnlyPossibleDay(seconds: number, typicalS: number, field: Field, entry: Entry): number {
+  const earliestS =
+    seconds + Math.max(0, Math.ceil((FASTEST * typicalS - seconds) / DAY_S)) * DAY_S;
+  const latestS = Math.min(field.cutoffS, SLOWEST * typicalS);
+  if (earliestS > latestS) return onNearestDay(seconds, typicalS, field);
+  if (earliestS + DAY_S > latestS) return earliestS;
+  throw new InputError(
+    `Row ${entry.rowNumber}: The first time could be ${formatSeconds(earliestS)} or ${formatSeconds(earliestS + DAY_S)} after the start, and nothing says which. Remove the row.`,
+  );
+}
+
+/** Too early as written, given the runner's previous station, yet in order a day later. */
+function needsLaterDay(writtenS: number, times: Times, slot: number, { typicalS }: Field): boolean {
+  const previous = times.slice(0, slot - (slot % 2)).findLastIndex(Boolean);
+  const previousS = times[previous] ?? 0;
+  const typicalLegS = (typicalS[slot] ?? 0) - (typicalS[previous] ?? 0);
+  const isTooEarly = writtenS < previousS + IMPOSSIBLY_FAST * typicalLegS;
+  return isTooEarly && (times[slot] ?? 0) > previousS - LONGEST_SLIP_S;
+}
+
+/** An elapsed time that is merely out of order has not wrapped, and stays as published. */
+function undoFalseWraps(times: Times, { stamps }: Entry, field: Field): void {
+  let limitS = LATEST_FINISH_OF_CUTOFF * field.cutoffS;
+  for (let slot = times.length - 1; slot >= 0; slot--) {
+    const timeS = times[slot] ?? 0;
+    const writtenS = field.clocks[slot] ? timeS : (stamps[slot]?.seconds ?? 0);
+    const stands =
+      timeS === writtenS || (timeS < limitS && needsLaterDay(writtenS, times, slot, field));
+    if (!stands) times[slot] = writtenS;
+    if (stands && timeS > 0) limitS = timeS + LONGEST_SLIP_S;
+    else if (slot === times.length - 1) limitS = field.cutoffS;
+  }
+}
+
+/** Puts each time that lacks a day on the day nearest to what the runner's recent pace predicts. */
+export function toElapsed(entry: Entry, field: Field): Times {
+  const paces: number[] = [];
+  const times = entry.stamps.map((stamp, slot) => {
+    if (!stamp) return null;
+    const clock = field.clocks[slot];
+    const typicalS = field.typicalS[slot] ?? 0;
+    const expectedS = (): number =>
+      typicalS * (paces.length > 0 ? median(paces.slice(-RECENT_TIMES)) : 1);
+
+    let seconds = stamp.seconds;
+    if (clock) {
+      seconds = sinceStartS(stamp, entry, clock);
+      if (!namesItsDay(stamp, clock)) {
+        seconds =
+          paces.length > 0
+            ? onNearestDay(seconds, expectedS(), field)
+            : onOnlyPossibleDay(seconds, typicalS, field, entry);
+      }
+      if (clock.change) seconds = allowForClockChange(seconds, expectedS(), clock);
+    } else if (
+      field.mayWrap &&
+      seconds >= 0 &&
+      seconds < Math.min(DAY_S, SLOWEST * typicalS - DAY_S / 2)
+    ) {
+      seconds = onNearestDay(seconds, expectedS(), field);
+    }
+    paces.push(Math.min(SLOWEST, Math.max(FASTEST, seconds / typicalS)));
+    return seconds;
+  });
+  undoFalseWraps(times, entry, field);
+  return times;
+}
+
+/** Adds up the field's median legs, which are known before any time's day is. */
+export function findTypicalTimes(rows: Times[], effortKm: number[]): number[] {
+  const typicalS: number[] = [];
+  const wellTimed: number[] = [];
+  effortKm.forEach((_, slot) => {
+    const arrivals = rows.flatMap((times) => {
+      const from = wellTimed.findLast((earlier) => times[earlier]) ?? -1;
+      return times[slot] ? [(typicalS[from] ?? 0) + legS(times[from] ?? 0, times[slot])] : [];
+    });
+    if (arrivals.length < WELL_TIMED_SHARE * rows.length) return;
+    typicalS[slot] = median(arrivals);
+    wellTimed.push(slot);
+  });
+  return effortKm.map((km, slot) => {
+    const near = wellTimed.find((later) => later >= slot) ?? wellTimed.at(-1) ?? slot;
+    return Math.max(1, ((typicalS[near] ?? 0) * km) / (effortKm[near] ?? km));
+  });
+}

@@ -1,0 +1,58 @@
+import { Unzip, UnzipInflate } from 'fflate';
+import readExcelFile from 'read-excel-file/node';
+import { InputError } from './inputError';
+import type { Sheet } from './table';
+import { formatSeconds } from './seconds';
+
+const MAX_UNPACKED_MB = 250;
+/** Small, because a byte can unpack to a thousand. */
+const CHUNK_BYTES = 16_384;
+/** Day 0 of Excel's two date systems. A duration is stored as a date just after it. */
+const EPOCHS_MS = [Date.UTC(1899, 11, 30), Date.UTC(1904, 0, 1)];
+const LONGEST_DURATION_MS = 365 * 86_400_000;
+
+/** Counts the bytes that really come out, since the sizes that an archive states can be false. */
+function requireModestSize(archive: Buffer): void {
+  let unpackedBytes = 0;
+  const requireRoomFor = (bytes: number): void => {
+    if (unpackedBytes + bytes <= MAX_UNPACKED_MB * 1e6) return;
+    throw new InputError(`This workbook unpacks to over ${MAX_UNPACKED_MB} MB. Save it as CSV.`);
+  };
+  const unzip = new Unzip((entry) => {
+    requireRoomFor(entry.originalSize ?? 0);
+    entry.ondata = (error, chunk) => {
+      if (error) throw error;
+      requireRoomFor(chunk.length);
+      unpackedBytes += chunk.length;
+    };
+    entry.start();
+  });
+  unzip.register(UnzipInflate);
+  for (let at = 0; at < archive.length; at += CHUNK_BYTES) {
+    unzip.push(archive.subarray(at, at + CHUNK_BYTES), at + CHUNK_BYTES >= archive.length);
+  }
+}
+
+function toText(cell: unknown): string {
+  if (!(cell instanceof Date)) return String(cell ?? '').trim();
+  const ms = Math.round(cell.getTime() / 1000) * 1000;
+  const epochMs = EPOCHS_MS.find((epoch) => Math.abs(ms - epoch) < LONGEST_DURATION_MS);
+  if (epochMs !== undefined) return formatSeconds((ms - epochMs) / 1000);
+  return new Date(ms).toISOString().slice(0, 19);
+}
+
+export async function readWorkbook(archive: Buffer): Promise<Sheet[]> {
+  try {
+    requireModestSize(archive);
+    const sheets = await readExcelFile(archive);
+    return sheets.map(({ sheet, data }) => ({
+      name: sheet,
+      rows: data.map((cells) => cells.map(toText)),
+    }));
+  } catch (cause) {
+    if (cause instanceof InputError) throw cause;
+    throw new InputError('This is not a readable workbook. Save it again as XLSX or CSV.', {
+      cause,
+    });
+  }
+}
