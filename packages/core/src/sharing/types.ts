@@ -1,5 +1,5 @@
 import type { CourseHistory } from '../forecast/types';
-import type { Plan } from '../plan/types';
+import type { TaggedPlan } from '../sync/protocol';
 import type { Instant } from '../time/types';
 
 /** A `follow` link only reads. A `crew` link may also start the race and record times. */
@@ -12,9 +12,8 @@ export interface ShareLink {
 }
 
 /** Everything that a link's holder is told. */
-export interface FollowerView {
+export interface FollowerView extends TaggedPlan {
   runner_name: string;
-  plan: Plan;
   /** Lets the forecast run on a device that has no catalog. */
   history: CourseHistory | null;
 }
@@ -50,4 +49,11 @@ export interface PlanLinks {
 export interface AccountFollow {
   id: string;
   code: string;
+  revoked: boolean;
+}
+
+export interface CrewMember {
+  /** A random UUID that only this member's device and the server see. */
+  key: string;
+  name: string;
 }
