@@ -60,7 +60,7 @@ export function Dialog({ title, onClose, flush, children, testID }: DialogProps)
   );
 }
 
-interface ConfirmDialogProps extends Pick<DialogProps, 'title' | 'onClose'> {
+interface ConfirmationProps extends Pick<DialogProps, 'onClose'> {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
@@ -72,6 +72,17 @@ interface ConfirmDialogProps extends Pick<DialogProps, 'title' | 'onClose'> {
 
 export function ConfirmDialog({
   title,
+  ...confirmation
+}: ConfirmationProps & Pick<DialogProps, 'title'>): ReactElement {
+  return (
+    <Dialog title={title} onClose={confirmation.onClose}>
+      <Confirmation {...confirmation} />
+    </Dialog>
+  );
+}
+
+/** The question alone, as a step of a dialog that is already open. */
+export function Confirmation({
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
@@ -79,13 +90,13 @@ export function ConfirmDialog({
   onConfirm,
   onClose,
   children,
-}: ConfirmDialogProps): ReactElement {
+}: ConfirmationProps): ReactElement {
   const confirm = useAction(async () => {
     await onConfirm();
     onClose();
   });
   return (
-    <Dialog title={title} onClose={onClose}>
+    <>
       <Text testID="confirm.message">{message}</Text>
       {children}
       <ErrorNotice error={confirm.error} testID="confirm.error" />
@@ -100,7 +111,7 @@ export function ConfirmDialog({
           testID="confirm.yes"
         />
       </Row>
-    </Dialog>
+    </>
   );
 }
 

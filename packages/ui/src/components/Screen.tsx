@@ -81,7 +81,11 @@ export function Screen({
           </Stack>
           {actions}
         </Row>
-        {banner ? <View style={page}>{banner}</View> : null}
+        {banner ? (
+          <Stack gap="xs" style={[page, styles.banner]}>
+            {banner}
+          </Stack>
+        ) : null}
         {scroll ? (
           <ScrollView
             tabIndex={0}
@@ -120,6 +124,7 @@ const useStyles = makeStyles((colors) => ({
   narrow: { maxWidth: size.narrowPage },
   header: { minHeight: size.target + space.lg, paddingVertical: space.sm },
   wideHeader: { paddingVertical: space.lg, gap: space.sm },
+  banner: { paddingBottom: space.xs },
   back: { marginLeft: -space.md },
   content: { gap: space.lg, paddingTop: space.xs },
   footer: {

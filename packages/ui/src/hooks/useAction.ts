@@ -9,6 +9,10 @@ export interface Action<Args extends unknown[]> {
   clearError(): void;
 }
 
+export function failureMessage(failure: unknown): string {
+  return failure instanceof Error ? failure.message : 'That did not work. Try again.';
+}
+
 /** Runs what a button does, and keeps its failure for the screen to show. */
 export function useAction<Args extends unknown[]>(work: (...args: Args) => unknown): Action<Args> {
   const [busy, setBusy] = useState(false);
@@ -23,7 +27,7 @@ export function useAction<Args extends unknown[]>(work: (...args: Args) => unkno
     try {
       await work(...args);
     } catch (failure) {
-      setError(failure instanceof Error ? failure.message : 'That did not work. Try again.');
+      setError(failureMessage(failure));
     } finally {
       isRunning.current = false;
       setBusy(false);

@@ -7,8 +7,7 @@ import { Logo } from '../components/Logo';
 import { Text } from '../components/Text';
 import { makeStyles } from '../theme/theme';
 import { size, space } from '../theme/tokens';
-import { useAppNavigation } from './routes';
-import { useHomeRoute } from './useGoBack';
+import { useHomeRoute, useOpenFromHome } from './useGoBack';
 
 const sections = {
   MyPlans: { label: 'My Plans', icon: 'mountain' },
@@ -29,17 +28,10 @@ interface BarProps {
 
 function SectionLinks({ current, place }: BarProps & { place: 'top' | 'bottom' }): ReactElement[] {
   const styles = useStyles();
-  const navigation = useAppNavigation();
+  const open = useOpenFromHome();
   const home = useHomeRoute();
   const shown: Section[] =
     home === 'MyPlans' ? [home, 'Following', 'Settings'] : [home, 'Following'];
-
-  // Home stays underneath, so that Back leads there from any section.
-  function open(name: Section): void {
-    const key = navigation.getState().routes.find((route) => route.name === home)?.key;
-    const routes = [{ name: home, key }, ...(name === home ? [] : [{ name }])];
-    navigation.reset({ index: routes.length - 1, routes });
-  }
 
   return shown.map((name) => {
     const isCurrent = name === current;

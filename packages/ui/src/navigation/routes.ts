@@ -1,3 +1,4 @@
+import type { PlanStatus } from '@pace/core/plan/types';
 import { useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -34,6 +35,13 @@ export type Routes = {
 
 export type RouteName = keyof Routes;
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<Routes, Name>;
+
+/** The screen that a plan opens on. */
+export const screenOfStatus = {
+  draft: 'PlanDetail',
+  live: 'LiveRace',
+  completed: 'ResultReview',
+} as const satisfies Record<PlanStatus, RouteName>;
 
 export function useAppNavigation(): NativeStackNavigationProp<Routes> {
   return useNavigation<NativeStackNavigationProp<Routes>>();

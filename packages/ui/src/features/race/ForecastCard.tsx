@@ -1,0 +1,54 @@
+import { formatPlanClock } from '@pace/core/plan/table';
+import { formatWindow, type Forecast, type RaceOutlook } from '@pace/core/race/outlook';
+import type { RaceProgress } from '@pace/core/race/progress';
+import type { ReactElement, ReactNode } from 'react';
+import { Card } from '../../components/Card';
+import { Stat } from '../../components/Stat';
+import { Text } from '../../components/Text';
+
+interface ForecastCardProps {
+  progress: RaceProgress;
+  outlook: RaceOutlook;
+  /** Adds when to set off, where a drive time is planned. */
+  forCrew?: boolean;
+  children?: ReactNode;
+}
+
+/** The windows beyond the next station, whose own window leads the screen. */
+export function ForecastCard({
+  progress,
+  outlook: { next, nextCrew, finish },
+  forCrew,
+  children,
+}: ForecastCardProps): ReactElement | null {
+  if (!next) return null;
+
+  function line(forecast: Forecast, label: string, testID: string): ReactElement {
+    const { setOffAt } = forecast;
+    return (
+      <Stat
+        label={label}
+        value={`Likely ${formatWindow(forecast, progress)}`}
+        detail={
+          forCrew && setOffAt ? `Set off by ${formatPlanClock(setOffAt, progress)}` : undefined
+        }
+        testID={testID}
+      />
+    );
+  }
+
+  return (
+    <Card>
+      {nextCrew &&
+        nextCrew !== next &&
+        nextCrew !== finish &&
+        line(nextCrew, `Next crew station: ${nextCrew.row.station.name}`, 'forecast.crew')}
+      {finish && finish !== next && line(finish, 'Finish', 'forecast.finish')}
+      <Text variant="small" tone="quiet">
+        “Likely” held for 8 in 10 past finishers here; “projected”, in the table, only stretches the
+        plan by the pace so far.
+      </Text>
+      {children}
+    </Card>
+  );
+}

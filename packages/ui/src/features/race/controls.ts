@@ -1,0 +1,38 @@
+import type { DecideChange } from '@pace/client/plans/types';
+import type { Recorder } from '@pace/core/plan/types';
+import type { RaceProgress } from '@pace/core/race/progress';
+import type { PlanChange } from '@pace/core/sync/commands';
+import { RUNNER } from '@pace/core/sync/records';
+import { toInstant } from '@pace/core/time/instant';
+import type { Instant } from '@pace/core/time/types';
+import { useMemo } from 'react';
+import { useAccount, useClient } from '../../hooks/useClient';
+
+/** Whoever records times on a race: its runner, or somebody with the crew link. */
+export interface RaceControls {
+  recorder: Recorder;
+  now(): Instant;
+  change(change: PlanChange | DecideChange): Promise<unknown>;
+}
+
+export interface RaceProps {
+  progress: RaceProgress;
+  controls: RaceControls;
+}
+
+export function useRunnerControls(planId: string): RaceControls {
+  const { clock } = useClient().platform;
+  const { plans } = useAccount();
+  return useMemo(
+    () => ({
+      recorder: RUNNER,
+      now: () => toInstant(clock.nowMs()),
+      change: (change) => plans.change(planId, change),
+    }),
+    [clock, plans, planId],
+  );
+}
+
+export async function changeInOrder(controls: RaceControls, changes: PlanChange[]): Promise<void> {
+  for (const change of changes) await controls.change(change);
+}
