@@ -62,7 +62,7 @@ export async function catalogRoutes(
   app.get('/catalog/courses/:slug/history', async ({ params }) =>
     db
       .selectFrom('courses')
-      .select(['revision', 'history'])
+      .select('history')
       .where('slug', '=', parseInput(slugSchema, params).slug)
       .executeTakeFirstOrThrow(noSuchCourse),
   );
