@@ -1,0 +1,7 @@
+import type { Session } from '@pace/client/session/types';
+import { useAtomValue } from 'jotai';
+import { useClient } from '../../hooks/useClient';
+
+export function useSession(): Session {
+  return useAtomValue(useClient().session.sessionAtom);
+}
