@@ -3,6 +3,7 @@ import { startServer } from '@pace/server/server';
 import { readSettings, SetupError } from '@pace/server/settings';
 import { bundledCatalog } from '../catalog/index';
 import { createDatabaseIfMissing, localDatabaseUrl } from './database';
+import { DEMO_PATH, serveDemo } from './demo';
 import { startMailCatcher, type CaughtMail } from './mailCatcher';
 import { serveDevWebsite } from './website';
 
@@ -29,9 +30,15 @@ await runUntilStopped(async () => {
     SMTP_URL: mailCatcher.smtpUrl,
   });
   await createDatabaseIfMissing(settings.databaseUrl).catch(explainDatabaseFault);
-  const server = await startServer({ settings, website: serveDevWebsite, bundledCatalog });
+  const server = await startServer({
+    settings,
+    website: serveDevWebsite,
+    bundledCatalog,
+    extraRoutes: serveDemo,
+  });
 
   console.log(`\nPace Planner is running at ${settings.publicUrl}`);
+  console.log(`Demo of a race, replayed at speed: ${settings.publicUrl}${DEMO_PATH}`);
   console.log('Mail is not delivered. It is printed here.');
   return { close: () => server.close().then(mailCatcher.close) };
 });

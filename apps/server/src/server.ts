@@ -18,6 +18,8 @@ export interface ServerOptions {
   /** `null` serves the API alone. */
   website: Website | null;
   bundledCatalog: BundledCatalog | null;
+  /** Routes beside the product's own. */
+  extraRoutes?: (app: FastifyInstance) => Promise<void>;
   clock?: ServerClock;
   /** Standard output by default. */
   logStream?: LogStream;
@@ -64,11 +66,12 @@ async function listen(app: FastifyInstance, { host, port }: Settings): Promise<n
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { settings, website, logStream } = options;
+  const { settings, website, extraRoutes, logStream } = options;
   const app = await createHttpServer(settings, logStream);
   try {
     const context = await openContext(app, options);
     await registerFeatures(app, context);
+    if (extraRoutes) await app.register(extraRoutes);
     if (website) await registerWebsite(app, settings, website);
     return { port: await listen(app, settings), app, context, close: () => app.close() };
   } catch (error) {
