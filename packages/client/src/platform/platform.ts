@@ -9,6 +9,7 @@ import type {
   OpenSocket,
   Sharing,
   Siblings,
+  Unsubscribe,
 } from './device';
 import type { Monitoring } from './monitoring';
 import type { SqlStorage } from './sql';
@@ -37,4 +38,6 @@ export interface Platform extends ServerLink {
   sharing: Sharing;
   haptics: Haptics;
   monitoring: Monitoring;
+  /** Has the browser ask before the tab closes, until cancelled. A phone has nothing to ask. */
+  askBeforeClosing(): Unsubscribe;
 }

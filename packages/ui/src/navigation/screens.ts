@@ -3,6 +3,18 @@ import { defineScreen, type ScreenDefinition } from './defineScreen';
 /** These exist only while someone is signed in. */
 export const accountScreens: ScreenDefinition[] = [
   defineScreen(
+    'LiveRace',
+    'plan/:planId/live',
+    'Live race',
+    () => import('../features/race/LiveRaceScreen'),
+  ),
+  defineScreen(
+    'ResultReview',
+    'plan/:planId/result',
+    'Result',
+    () => import('../features/results/ResultReviewScreen'),
+  ),
+  defineScreen(
     'Settings',
     'settings',
     'Settings',

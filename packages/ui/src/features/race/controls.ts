@@ -21,15 +21,20 @@ export interface RaceProps {
 }
 
 export function useRunnerControls(planId: string): RaceControls {
-  const { clock } = useClient().platform;
+  const { platform, usage } = useClient();
   const { plans } = useAccount();
   return useMemo(
     () => ({
       recorder: RUNNER,
-      now: () => toInstant(clock.nowMs()),
-      change: (change) => plans.change(planId, change),
+      now: () => toInstant(platform.clock.nowMs()),
+      async change(change) {
+        const command = await plans.change(planId, change);
+        if (command?.type === 'race.start') usage.track('race_started');
+        if (command?.type === 'race.end') usage.track('race_ended');
+        return command;
+      },
     }),
-    [clock, plans, planId],
+    [platform, usage, plans, planId],
   );
 }
 

@@ -1,0 +1,97 @@
+import { atom, createStore, type Atom } from 'jotai/vanilla';
+import { createCatalogStore, type CatalogStore } from './catalog/catalogStore';
+import { createFollowingStore } from './following/followingStore';
+import type { FollowingStore } from './following/types';
+import type { PlanStore } from './plans/types';
+import type { Platform } from './platform/platform';
+import { createSessionStore } from './session/sessionStore';
+import type { SessionStore } from './session/types';
+import { accountDatabaseName, openAccountDatabase } from './storage/accountDatabase';
+import { createAccountSync } from './sync/accountSync';
+import type { Sync } from './sync/types';
+import { createUsage, type Usage } from './usage/usage';
+
+/** The stores that belong to one signed-in runner. */
+export interface AccountClient {
+  userId: string;
+  plans: PlanStore;
+  sync: Sync;
+  close(): Promise<void>;
+}
+
+/** Everything that the screens use. */
+export interface Client {
+  platform: Platform;
+  store: ReturnType<typeof createStore>;
+  session: SessionStore;
+  catalog: CatalogStore;
+  following: FollowingStore;
+  usage: Usage;
+  /** Changes in step with the session. */
+  accountAtom: Atom<AccountClient | null>;
+  close(): Promise<void>;
+}
+
+export function createClient(platform: Platform): Client {
+  const store = createStore();
+  const accountAtom = atom<AccountClient | null>(null);
+  let lastClosing: Promise<unknown> = Promise.resolve();
+
+  const session = createSessionStore(platform, store, {
+    wakeSender: () => store.get(accountAtom)?.sync.wake(),
+    async eraseAccountData(userId) {
+      await lastClosing;
+      await platform.sql.erase(accountDatabaseName(userId));
+      await usage.erase(userId);
+    },
+  });
+  const usage = createUsage(platform, store, session);
+  const catalog = createCatalogStore(platform, store);
+  const following = createFollowingStore(platform, store, session);
+
+  function openAccount(userId: string): AccountClient {
+    const db = lastClosing.then(() => openAccountDatabase(platform.sql, userId));
+    const api = session.apiFor(userId);
+    const tasks = [session.profileTask(userId), usage.task(userId)];
+    const planSync = createAccountSync({ platform, store, userId, db, api, tasks });
+    return {
+      userId,
+      plans: planSync.plans,
+      sync: planSync.sync,
+      async close() {
+        await planSync.close();
+        await (await db).destroy();
+      },
+    };
+  }
+
+  function switchAccount(userId: string | null): void {
+    const open = store.get(accountAtom);
+    if ((open?.userId ?? null) === userId) return;
+    // A database that never opened has nothing to close, and the screens have already said why.
+    if (open) lastClosing = Promise.allSettled([open.close()]);
+    store.set(accountAtom, userId === null ? null : openAccount(userId));
+  }
+
+  const stopFollowingSession = store.sub(session.sessionAtom, () => {
+    const current = store.get(session.sessionAtom);
+    switchAccount(current.state === 'signedIn' ? current.profile.id : null);
+  });
+
+  return {
+    platform,
+    store,
+    session,
+    catalog,
+    following,
+    usage,
+    accountAtom,
+    async close() {
+      stopFollowingSession();
+      switchAccount(null);
+      following.close();
+      session.close();
+      await Promise.all([lastClosing, catalog.close()]);
+    },
+  };
+}
