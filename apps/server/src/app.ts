@@ -7,6 +7,8 @@ import { healthRoutes } from './http/healthRoutes';
 import { usageRoutes } from './usage/usageRoutes';
 import { appLinkRoutes } from './website/appLinkRoutes';
 import { monitoringRoutes } from './website/monitoringRoutes';
+import { syncRoutes } from './sync/routes';
+import { syncStreamRoutes } from './sync/streamRoutes';
 
 type Feature = (app: FastifyInstance, context: ServerContext) => void | Promise<void>;
 
@@ -19,6 +21,8 @@ const features: Feature[] = [
   usageRoutes,
   appLinkRoutes,
   monitoringRoutes,
+  syncRoutes,
+  syncStreamRoutes,
 ];
 
 /** Each feature gets a scope of its own, so that its hooks touch only its routes. */

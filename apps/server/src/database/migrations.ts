@@ -2,6 +2,7 @@ import { Migrator, type Migration } from 'kysely';
 import { accountsMigration } from '../account/migration';
 import { catalogMigration } from '../catalog/migration';
 import { requestsMigration } from '../requests/migration';
+import { plansMigration } from '../sync/migration';
 import type { Database } from './database';
 
 /** They run in the order of their names. Once released, a migration never changes. */
@@ -9,6 +10,7 @@ const migrations: Record<string, Migration> = {
   '001-accounts': accountsMigration,
   '002-catalog': catalogMigration,
   '002-race-requests': requestsMigration,
+  '003-plans': plansMigration,
 };
 
 /** Kysely holds an advisory lock meanwhile, so two processes may start at once. */

@@ -1,10 +1,12 @@
 import type { AccountTables } from '../account/tables';
 import type { CatalogTables } from '../catalog/tables';
 import type { RequestTables } from '../requests/tables';
+import type { SyncTables } from '../sync/tables';
 
 /** One line for each feature that has tables. */
 // prettier-ignore
 export type Tables =
   & AccountTables
   & CatalogTables
-  & RequestTables;
+  & RequestTables
+  & SyncTables;

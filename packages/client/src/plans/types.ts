@@ -25,7 +25,8 @@ export interface PlanStore {
   planAtom(planId: string): Atom<Loadable<LocalPlan>>;
   /**
    * Resolves once the command is committed to the outbox and the atoms show it. Rejects with a
-   * message for the user when the rules refuse it or the device cannot store it.
+   * message for the user when the rules refuse it or the device cannot store it. An edit that was
+   * built on an older version resolves too, and waits as a conflict under Unsent changes.
    */
   change(planId: string, change: PlanChange | DecideChange): Promise<Command | null>;
 }

@@ -1,5 +1,5 @@
 import { array, boolean, object, string, ValidationError, type ObjectShape } from 'yup';
-import { planContentSchema, planCourseSchema } from '../plan/schemas';
+import { idSchema, planContentSchema, planCourseSchema } from '../plan/schemas';
 import { cleanLine } from '../text/clean';
 import { toEpochMs, toInstant } from '../time/instant';
 import type { Command } from './commands';
@@ -8,10 +8,6 @@ import { refused, type Refusal } from './verdicts';
 
 const MAX_DETAIL_LENGTH = 160;
 
-export const idSchema = string()
-  .required()
-  .matches(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, '${path} must be a UUID in lower case');
-
 const recordIds = array(idSchema).max(2 * SYNC_LIMITS.recordsPerRole);
 
 /** Any year that a device's clock can be set to. `Date.parse` alone lets 30 February through. */
@@ -19,9 +15,9 @@ const instant = string().test({
   message: '${path} must be a UTC time such as 2027-06-26T12:00:00.000Z',
   skipAbsent: true,
   test: (text = '') =>
-    /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{3})?Z$/.test(text) &&
+    /^(19[7-9]|2)/.test(text) &&
     !Number.isNaN(toEpochMs(text)) &&
-    toInstant(toEpochMs(text)).startsWith(text.slice(0, -1)),
+    toInstant(toEpochMs(text)) === text,
 });
 
 const oneOf = (...values: string[]) => string().required().oneOf(values);
@@ -62,7 +58,7 @@ export function findCommandFault(value: unknown): Refusal | null {
     object(FIELDS[type as Command['type']]).validateSync(value, { strict: true });
     return null;
   } catch (error) {
-    // Yup overflows the stack when it prints a deeply nested value, which is malformed too.
+    // A value of the wrong shape can also trip a schema's own test.
     const detail = error instanceof ValidationError ? error.message : '';
     return refused('malformed', cleanLine(detail, MAX_DETAIL_LENGTH));
   }

@@ -38,6 +38,11 @@ export interface TagsReply {
   plans: PlanVersion[];
 }
 
+/** The answer to `POST /sync/tickets`: the first message to send on `/sync/stream`. */
+export interface TicketReply {
+  ticket: string;
+}
+
 /** What `/sync/stream` sends. A digest comes on connecting and with every heartbeat. */
 export type SyncNotice = ({ type: 'plan' } & PlanVersion) | { type: 'digest'; digest: Digest };
 

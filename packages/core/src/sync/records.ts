@@ -4,7 +4,6 @@ import type { Instant } from '../time/types';
 
 export const RUNNER: Recorder = { role: 'runner' };
 
-/** Two records this close are taken for the same passage. */
 const SAME_PASSAGE_MS = 15 * MS_PER_MIN;
 
 export type TimeRecord = CheckIn | Departure;
@@ -30,6 +29,10 @@ export function recordsOf(race: Pick<RaceState, 'check_ins' | 'departures'>): Ti
 
 export function timeOf(record: TimeRecord): Instant {
   return 'arrived_at' in record ? record.arrived_at : record.left_at;
+}
+
+export function isSamePassage(a: TimeRecord, b: TimeRecord): boolean {
+  return Math.abs(epochMsOf(a) - epochMsOf(b)) <= SAME_PASSAGE_MS;
 }
 
 /** By time and then id, so that no order of syncing changes the result. */
@@ -68,8 +71,7 @@ function chooseCounting<Kind extends TimeRecord>(
   if (!earliest) return null;
 
   const byRunner = candidates.find((record) => record.recorded_by.role === 'runner');
-  const isSamePassage = byRunner && epochMsOf(byRunner) - epochMsOf(earliest) <= SAME_PASSAGE_MS;
-  const record = isSamePassage ? byRunner : earliest;
+  const record = byRunner && isSamePassage(byRunner, earliest) ? byRunner : earliest;
   return { record, rivals: atStation.filter((other) => other !== record) };
 }
 

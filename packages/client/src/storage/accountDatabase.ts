@@ -1,0 +1,25 @@
+import type { Kysely } from 'kysely';
+import { planMigration, type PlanTables } from '../plans/tables';
+import type { SqlStorage } from '../platform/sql';
+import { openDeviceDatabase, type Migration } from './deviceDatabase';
+
+/** One line for each feature that has tables. */
+// prettier-ignore
+export type AccountTables =
+  & PlanTables;
+
+export type AccountDatabase = Kysely<AccountTables>;
+
+/** A database's version is how many of these it has had, so new ones go last. */
+// prettier-ignore
+const migrations: Migration[] = [
+  planMigration,
+];
+
+export function accountDatabaseName(userId: string): string {
+  return `account-${userId}`;
+}
+
+export function openAccountDatabase(storage: SqlStorage, userId: string): Promise<AccountDatabase> {
+  return openDeviceDatabase(storage, accountDatabaseName(userId), migrations);
+}

@@ -1,0 +1,128 @@
+import type { CommandStamp } from '@pace/core/sync/commands';
+import type { TaggedPlan } from '@pace/core/sync/protocol';
+import { toInstant } from '@pace/core/time/instant';
+import { atom } from 'jotai/vanilla';
+import { v4 as createId } from 'uuid';
+import { readBacklog, type Backlog } from '../plans/backlog';
+import { storeConfirmed } from '../plans/confirmedPlans';
+import { createPlanStore } from '../plans/planStore';
+import { createReplica, type Replica, type ReplicaOptions } from '../plans/replica';
+import type { PlanStore } from '../plans/types';
+import type { Platform } from '../platform/platform';
+import type { BackgroundTask } from './backgroundTask';
+import { createDecisions } from './decisions';
+import { listPushSteps, type PushCommands } from './push';
+import { createSender, type Reach, type Step } from './sender';
+import { createTimer } from './timing';
+import type { Sync, SyncStatus } from './types';
+
+/** The tab that made a change sends it. The others step in, in case that tab was closed. */
+const SIBLING_GRACE_MS = 3000;
+
+/** Fetches what other devices have changed. */
+export interface Downlink {
+  /** Runs straight after the live plan's commands, ahead of any other plan's. */
+  liveStep: Step;
+  otherSteps: Step[];
+  /** The network changed or the app came to the foreground. */
+  onChance(): void;
+  close(): void;
+}
+
+export interface PlanSyncOptions extends Omit<ReplicaOptions, 'siblings' | 'onSiblingChange'> {
+  platform: Pick<Platform, 'clock' | 'network' | 'siblings' | 'monitoring'>;
+  push: PushCommands;
+  /** Without one, the caller brings the news through `receive`. */
+  openDownlink?(replica: Replica, wake: () => void): Downlink;
+  tasks?: BackgroundTask[];
+}
+
+export interface PlanSync {
+  plans: PlanStore;
+  sync: Sync;
+  /** Stores a plan as the server has just sent it. */
+  receive(planId: string, current: TaggedPlan | null): Promise<void>;
+  /** Stops sending. The database stays open, for its owner to close. */
+  close(): Promise<void>;
+}
+
+const sum = (counts: number[]) => counts.reduce((total, count) => total + count, 0);
+
+function describeStatus(reach: Reach, { queues, refused }: Backlog): SyncStatus {
+  const queuedCount = sum(queues.map(({ commandCount }) => commandCount));
+  const attentionCount = refused.length + queues.filter(({ isHeld }) => isHeld).length;
+  return { reach, queues, queuedCount, attentionCount };
+}
+
+async function countUnsent(replica: Replica, tasks: BackgroundTask[]): Promise<number> {
+  const { queues, refused } = await replica.read(readBacklog);
+  return sum([
+    ...queues.map(({ commandCount }) => commandCount),
+    ...refused.map(({ commands }) => commands.length),
+    ...(await Promise.all(tasks.map((task) => task.countUnsent()))),
+  ]);
+}
+
+/** An outbox and its one sender, for an account or for a crew link. */
+export function createPlanSync(options: PlanSyncOptions): PlanSync {
+  const { platform, store, push, tasks = [] } = options;
+  const { clock, network, siblings, monitoring } = platform;
+  const reachAtom = atom<Reach>(network.isConnected() ? 'online' : 'offline');
+  const hasCaughtUpAtom = atom(false);
+  const absenceAtom = atom((get) => {
+    if (get(hasCaughtUpAtom)) return 'missing';
+    return get(reachAtom) === 'online' ? 'loading' : 'offline';
+  });
+
+  const { wake, stop } = createSender({
+    platform,
+    listSteps,
+    onReach: (reach) => store.set(reachAtom, reach),
+  });
+  const siblingTimer = createTimer(clock, wake);
+  const onSiblingChange = () => siblingTimer.set(SIBLING_GRACE_MS);
+  const replica = createReplica({ ...options, siblings, onSiblingChange });
+  const downlink = options.openDownlink?.(replica, wake);
+
+  async function listSteps(): Promise<Step[]> {
+    const { live, others } = await listPushSteps(replica, push, monitoring);
+    const rest = downlink ? [downlink.liveStep, ...others, ...downlink.otherSteps] : others;
+    return [...live, ...rest, { run: async () => store.set(hasCaughtUpAtom, true) }, ...tasks];
+  }
+
+  const stamp = (planId: string): CommandStamp => ({
+    id: createId(),
+    plan_id: planId,
+    issued_at: toInstant(clock.nowMs()),
+    issued_offline: !network.isConnected() || store.get(reachAtom) === 'offline',
+  });
+
+  const stopWaitingForChances = network.onChance(() => {
+    downlink?.onChance();
+    wake();
+  });
+  wake();
+
+  return {
+    plans: createPlanStore({ replica, absenceAtom, stamp, onQueued: wake }),
+    sync: {
+      ...createDecisions(replica, stamp, wake),
+      statusAtom: atom((get) => describeStatus(get(reachAtom), get(replica.backlogAtom))),
+      refusedAtom: atom((get) => get(replica.backlogAtom).refused),
+      wake,
+      countUnsent: () => countUnsent(replica, tasks),
+    },
+    receive: (planId, current) =>
+      replica.write(async (trx, touch) => {
+        await storeConfirmed(trx, planId, current);
+        touch(planId);
+      }),
+    close() {
+      stop();
+      stopWaitingForChances();
+      siblingTimer.clear();
+      downlink?.close();
+      return replica.close();
+    },
+  };
+}
