@@ -28,7 +28,7 @@ export function editSegment(
     if (at < index) return split;
     const moved = { ...split, planned_elapsed_min: split.planned_elapsed_min + shiftMin };
     if (at > index) return moved;
-    const added_min = split.added_min + shiftMin;
+    const added_min = withinLimit(split.added_min + shiftMin);
     const carried_min = Math.min(split.carried_min, segmentMin - shortestSegmentMin);
     return { ...moved, added_min, carried_min, edited: added_min !== 0 };
   });
@@ -69,7 +69,7 @@ export function rescale(
     return {
       ...split,
       planned_elapsed_min: elapsedMin,
-      added_min: Math.max(Math.round(split.added_min * factor), -PLAN_LIMITS.finishMin),
+      added_min: withinLimit(Math.round(split.added_min * factor)),
       carried_min: at === 0 ? fromMin - plannedMin : 0,
     };
   });
@@ -80,4 +80,8 @@ export function rescale(
     target_percentile: null,
     splits: [...behind, ...rescaled],
   });
+}
+
+function withinLimit(addedMin: number): number {
+  return Math.min(Math.max(addedMin, -PLAN_LIMITS.finishMin), PLAN_LIMITS.finishMin);
 }

@@ -5,7 +5,7 @@ import { accept, refuse, type Parsed, type ParseFailure } from '../time/parsed';
 import { parseDuration } from '../time/parseDuration';
 import { editSegment } from './edit';
 import { PLAN_LIMITS } from './limits';
-import type { PlanContent } from './types';
+import type { PlanContent, PlanSplit } from './types';
 
 export const planNameSchema = string()
   .transform((text: string) => cleanLine(text, PLAN_LIMITS.nameLength))
@@ -49,4 +49,35 @@ export function applyTypedSegments(
 
 export function hasSameSplits(first: PlanContent, second: PlanContent): boolean {
   return JSON.stringify(first.splits) === JSON.stringify(second.splits);
+}
+
+/** A station's split, with its two durations as they are being typed. */
+export interface StationForm {
+  split: PlanSplit;
+  stopText: string;
+  driveText: string;
+}
+
+export function stationFormOf(split: PlanSplit): StationForm {
+  return {
+    split,
+    stopText: writeOptionalMinutes(split.stop_min),
+    driveText: writeOptionalMinutes(split.drive_min),
+  };
+}
+
+export function readStationForm({ split, stopText, driveText }: StationForm): {
+  split: PlanSplit;
+  errors: { stop: string | null; drive: string | null };
+} {
+  const stop = readOptionalMinutes(stopText, PLAN_LIMITS.stopMin);
+  const drive = readOptionalMinutes(driveText, PLAN_LIMITS.driveMin);
+  return {
+    split: {
+      ...split,
+      stop_min: stop.ok ? stop.value : null,
+      drive_min: drive.ok ? drive.value : null,
+    },
+    errors: { stop: stop.ok ? null : stop.message, drive: drive.ok ? null : drive.message },
+  };
 }

@@ -20,7 +20,7 @@ export type Routes = {
   PlanDetail: OfPlan;
   Station: OfPlan & { stationId: string };
   EditSplits: OfPlan;
-  Compare: OfPlan;
+  Compare: OfPlan & { with?: string };
   Export: OfPlan;
   Share: OfPlan;
   LiveRace: OfPlan;
