@@ -27,9 +27,15 @@ export function retryCommands(
   current: Plan | null,
   newId: () => string,
 ): Command[] {
-  const groundwork = refusesWholeRace(write.refusal) ? restoring(write.seenPlan, current) : [];
+  const groundwork =
+    !current || refusesWholeRace(write.refusal) ? restoring(write.seenPlan, current) : [];
   const commands = write.commands.map((command) => overruling(command, write.refusal, current));
-  return withNewIds([...groundwork, ...commands], current?.id ?? newId(), newId);
+  const createsPlan = commands[0]?.type === 'plan.create';
+  return withNewIds(
+    [...(createsPlan ? [] : groundwork), ...commands],
+    current?.id ?? newId(),
+    newId,
+  );
 }
 
 function overruling(command: Command, { reason }: Refusal, current: Plan | null): Command {

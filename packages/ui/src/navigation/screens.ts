@@ -2,6 +2,49 @@ import { defineScreen, type ScreenDefinition } from './defineScreen';
 
 /** These exist only while someone is signed in. */
 export const accountScreens: ScreenDefinition[] = [
+  defineScreen('MyPlans', '', 'My Plans', () => import('../features/plans/MyPlansScreen')),
+  defineScreen(
+    'PlanDetail',
+    'plan/:planId',
+    'Plan',
+    () => import('../features/plans/PlanDetailScreen'),
+  ),
+  defineScreen(
+    'Station',
+    'plan/:planId/station/:stationId',
+    'Station',
+    () => import('../features/plans/StationScreen'),
+  ),
+  defineScreen(
+    'EditSplits',
+    'plan/:planId/edit',
+    'Edit splits',
+    () => import('../features/plans/EditSplitsScreen'),
+  ),
+  defineScreen(
+    'Compare',
+    'plan/:planId/compare',
+    'Compare goals',
+    () => import('../features/plans/CompareScreen'),
+  ),
+  defineScreen(
+    'ChooseRace',
+    'races',
+    'Choose a race',
+    () => import('../features/catalog/ChooseRaceScreen'),
+  ),
+  defineScreen(
+    'BuildPlan',
+    'races/:slug',
+    'Build a plan',
+    () => import('../features/catalog/BuildPlanScreen'),
+  ),
+  defineScreen(
+    'RequestRace',
+    'request-race',
+    'Request a race',
+    () => import('../features/requests/RequestRaceScreen'),
+  ),
   defineScreen(
     'LiveRace',
     'plan/:planId/live',
@@ -19,6 +62,12 @@ export const accountScreens: ScreenDefinition[] = [
     'settings',
     'Settings',
     () => import('../features/settings/SettingsScreen'),
+  ),
+  defineScreen(
+    'UnsentChanges',
+    'changes',
+    'Unsent changes',
+    () => import('../features/sync/UnsentChangesScreen'),
   ),
 ];
 
