@@ -70,10 +70,18 @@ export function recordSpan(
 
 /** A start may lie a little ahead, for a runner who goes live at the line. */
 export function startSpan(progress: RaceProgress, now: Instant): TimeSpan {
+  const { zone } = progress;
   const first = progress.rows.find(isReached);
-  const to = first ? shiftMs(first.arrival.at, -1) : addMinutes(now, START_AHEAD_MIN);
-  const rule = 'The clocks skipped that time. Type the time that they showed.';
-  return { from: addMinutes(to, -DAYS_OFFERED_MIN), to, likelyBy: to, zone: progress.zone, rule };
+  if (!first) {
+    const to = addMinutes(now, START_AHEAD_MIN);
+    const rule = 'Type a time within the last four days.';
+    return { from: addMinutes(to, -DAYS_OFFERED_MIN), to, likelyBy: to, zone, rule };
+  }
+  // A start typed too late must be refused, not slip to the day before.
+  const from = addMinutes(first.arrival.at, -first.elapsedMin - HALF_DAY_MIN);
+  const to = shiftMs(first.arrival.at, -1);
+  const rule = `Type a time before ${formatPlanClock(first.arrival.at, progress)} (${first.station.name}).`;
+  return { from, to, likelyBy: to, zone, rule };
 }
 
 export function gunSpan(progress: RaceProgress): TimeSpan {

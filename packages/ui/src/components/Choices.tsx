@@ -62,7 +62,7 @@ export interface OneOfProps<Value extends string> {
   label: string;
   options: readonly (Labelled & { value: Value })[];
   value: Value | null;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   /** Each option gets `<testID>.<value>`. */
   testID?: string;
 }
