@@ -1,0 +1,105 @@
+import { describeMissedCutoffs, headlampCalls } from '@pace/core/plan/describe';
+import type { PlanTable } from '@pace/core/plan/table';
+import type { Plan } from '@pace/core/plan/types';
+import { raceProgress } from '@pace/core/race/progress';
+import { formatCount, formatDistance } from '@pace/core/units/units';
+import { useMemo, type ReactElement } from 'react';
+import { Card } from '../../components/Card';
+import { Columns } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { WithPlan } from '../../components/WithPlan';
+import { useIsWide } from '../../hooks/useIsWide';
+import { useUnits } from '../../hooks/useUnits';
+import type { ScreenProps } from '../../navigation/routes';
+import { SyncBanner } from '../sync/SyncBanner';
+import { MainAction, PlanActions } from './detail/PlanActions';
+import { PlanAnswer } from './detail/PlanAnswer';
+import { PlanMenu } from './detail/PlanMenu';
+import { SplitsTable } from './detail/SplitsTable';
+
+export default function PlanDetailScreen({ route }: ScreenProps<'PlanDetail'>): ReactElement {
+  return (
+    <WithPlan planId={route.params.planId} title="Plan">
+      {({ plan }) => <PlanDetail plan={plan} />}
+    </WithPlan>
+  );
+}
+
+function PlanDetail({ plan }: { plan: Plan }): ReactElement {
+  const isWide = useIsWide();
+  const units = useUnits();
+  const progress = useMemo(() => raceProgress(plan), [plan]);
+  const missedCutoffs = describeMissedCutoffs(progress.rows);
+  const { race_name, distance_label, distance_km } = plan.course;
+  return (
+    <Screen
+      title={plan.name}
+      subtitle={`${race_name} · ${distance_label} · ${formatDistance(distance_km, units)}`}
+      actions={
+        <>
+          {isWide && <MainAction plan={plan} />}
+          <PlanMenu plan={plan} />
+        </>
+      }
+      banner={<SyncBanner planId={plan.id} />}
+      footer={!isWide && <MainAction plan={plan} />}
+      testID="plan.screen"
+    >
+      <Columns
+        firstShare={0.34}
+        first={
+          <>
+            <PlanAnswer progress={progress} />
+            <PlanActions plan={plan} />
+            {missedCutoffs !== null && (
+              <Notice tone="danger" message={missedCutoffs} testID="plan.overCutoff" />
+            )}
+            {plan.used_all_finishers && (
+              <Notice
+                tone="caution"
+                message="Too few people have finished near this time, so the splits follow all finishers. Take them as a rough guide."
+                testID="plan.allFinishers"
+              />
+            )}
+            {isWide && <PlanBackground plan={plan} table={progress} />}
+          </>
+        }
+        second={
+          <>
+            <SplitsTable planId={plan.id} table={progress} />
+            {!isWide && <PlanBackground plan={plan} table={progress} />}
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+function PlanBackground({ plan, table }: { plan: Plan; table: PlanTable }): ReactElement {
+  const calls = headlampCalls(table);
+  const remarks = [
+    `Built from the splits of ${formatCount(plan.reference_count)} finishers, on the ${plan.course.course_as_of} course. Routes and cutoffs change, so check them with the race.`,
+    `Clock times are local to the race (${table.zone.name.replaceAll('_', ' ')}).`,
+    plan.splits.some((split) => split.estimated) &&
+      'An estimated station had too few finishers timed, so it is placed by distance and climb.',
+    plan.course.gain_m === null && 'The climb on this course is unknown.',
+    plan.status === 'completed' && 'The race is over, so its planned splits are locked.',
+  ];
+  return (
+    <>
+      {calls.length > 0 && (
+        <Card flush testID="plan.darkness">
+          {calls.map(({ from, reason }) => (
+            <ListRow key={reason} icon="night" title={`Headlamp from ${from}`} detail={reason} />
+          ))}
+        </Card>
+      )}
+      <Text variant="small" tone="quiet" testID="plan.remarks">
+        {remarks.filter(Boolean).join(' ')}
+      </Text>
+    </>
+  );
+}
