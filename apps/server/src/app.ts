@@ -4,6 +4,7 @@ import { catalogRoutes } from './catalog/routes';
 import type { ServerContext } from './context';
 import { requestRoutes } from './requests/routes';
 import { healthRoutes } from './http/healthRoutes';
+import { shareRoutes } from './shares/routes';
 import { usageRoutes } from './usage/usageRoutes';
 import { appLinkRoutes } from './website/appLinkRoutes';
 import { monitoringRoutes } from './website/monitoringRoutes';
@@ -23,6 +24,7 @@ const features: Feature[] = [
   monitoringRoutes,
   syncRoutes,
   syncStreamRoutes,
+  shareRoutes,
 ];
 
 /** Each feature gets a scope of its own, so that its hooks touch only its routes. */

@@ -3,6 +3,7 @@ import { accountsMigration } from '../account/migration';
 import { catalogMigration } from '../catalog/migration';
 import { requestsMigration } from '../requests/migration';
 import { plansMigration } from '../sync/migration';
+import { sharesMigration } from '../shares/migration';
 import type { Database } from './database';
 
 /** They run in the order of their names. Once released, a migration never changes. */
@@ -11,6 +12,7 @@ const migrations: Record<string, Migration> = {
   '002-catalog': catalogMigration,
   '002-race-requests': requestsMigration,
   '003-plans': plansMigration,
+  '004-shares': sharesMigration,
 };
 
 /** Kysely holds an advisory lock meanwhile, so two processes may start at once. */

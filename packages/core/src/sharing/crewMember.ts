@@ -12,7 +12,7 @@ export function cleanCrewName(name: string): string {
 }
 
 /** Every follower sees the id. It is a hash of the key, so seeing it gives no right to correct. */
-export function crewRecorder({ key, name }: CrewMember): Recorder {
+export function crewRecorder({ key, name }: CrewMember): Extract<Recorder, { role: 'crew' }> {
   return {
     role: 'crew',
     id: uuidFromName(key, CREW_NAMESPACE),

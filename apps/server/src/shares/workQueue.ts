@@ -1,0 +1,29 @@
+/**
+ * Runs `work` for each key that is asked for, a few at a time and never two for one key. Requests
+ * for a key that is already waiting merge into one run. `work` must not reject.
+ */
+export function createWorkQueue(
+  concurrency: number,
+  work: (key: string) => Promise<void>,
+): (key: string) => void {
+  const waiting = new Set<string>();
+  const running = new Set<string>();
+
+  function startWhatFits(): void {
+    for (const key of waiting) {
+      if (running.size >= concurrency) return;
+      if (running.has(key)) continue;
+      waiting.delete(key);
+      running.add(key);
+      void work(key).then(() => {
+        running.delete(key);
+        startWhatFits();
+      });
+    }
+  }
+
+  return (key) => {
+    waiting.add(key);
+    startWhatFits();
+  };
+}
