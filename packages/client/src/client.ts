@@ -1,11 +1,14 @@
 import { atom, createStore, type Atom } from 'jotai/vanilla';
 import { createCatalogStore, type CatalogStore } from './catalog/catalogStore';
+import { createCrewStore, type CrewStore } from './crew/crewStore';
 import { createFollowingStore } from './following/followingStore';
 import type { FollowingStore } from './following/types';
 import type { PlanStore } from './plans/types';
 import type { Platform } from './platform/platform';
+import { createRequestStore, type RequestStore } from './requests/requestStore';
 import { createSessionStore } from './session/sessionStore';
 import type { SessionStore } from './session/types';
+import { createShareStore, type ShareStore } from './sharing/shareStore';
 import { accountDatabaseName, openAccountDatabase } from './storage/accountDatabase';
 import { createAccountSync } from './sync/accountSync';
 import type { Sync } from './sync/types';
@@ -16,6 +19,8 @@ export interface AccountClient {
   userId: string;
   plans: PlanStore;
   sync: Sync;
+  shares: ShareStore;
+  requests: RequestStore;
   close(): Promise<void>;
 }
 
@@ -26,6 +31,7 @@ export interface Client {
   session: SessionStore;
   catalog: CatalogStore;
   following: FollowingStore;
+  crew: CrewStore;
   usage: Usage;
   /** Changes in step with the session. */
   accountAtom: Atom<AccountClient | null>;
@@ -48,16 +54,28 @@ export function createClient(platform: Platform): Client {
   const usage = createUsage(platform, store, session);
   const catalog = createCatalogStore(platform, store);
   const following = createFollowingStore(platform, store, session);
+  const crew = createCrewStore(platform, store, following);
 
   function openAccount(userId: string): AccountClient {
     const db = lastClosing.then(() => openAccountDatabase(platform.sql, userId));
     const api = session.apiFor(userId);
-    const tasks = [session.profileTask(userId), usage.task(userId)];
+    const wakeSender = (): void => planSync.sync.wake();
+    const requests = createRequestStore({ platform, store, db, api, wakeSender });
+    const tasks = [requests.task, session.profileTask(userId), usage.task(userId)];
     const planSync = createAccountSync({ platform, store, userId, db, api, tasks });
     return {
       userId,
       plans: planSync.plans,
       sync: planSync.sync,
+      shares: createShareStore({
+        platform,
+        store,
+        db,
+        api,
+        sync: planSync.sync,
+        profileTask: session.profileTask(userId),
+      }),
+      requests,
       async close() {
         await planSync.close();
         await (await db).destroy();
@@ -84,6 +102,7 @@ export function createClient(platform: Platform): Client {
     session,
     catalog,
     following,
+    crew,
     usage,
     accountAtom,
     async close() {
@@ -91,7 +110,7 @@ export function createClient(platform: Platform): Client {
       switchAccount(null);
       following.close();
       session.close();
-      await Promise.all([lastClosing, catalog.close()]);
+      await Promise.all([lastClosing, catalog.close(), crew.close()]);
     },
   };
 }

@@ -1,13 +1,13 @@
 import { HEARTBEAT_INTERVAL_MS } from '@pace/core/sharing/protocol';
 import type { FeedMessage } from '@pace/core/sharing/types';
-import type { Clock, Unsubscribe } from '../platform/device';
+import type { Unsubscribe } from '../platform/device';
 import type { Platform } from '../platform/platform';
+import { backoffMs, createTimer } from '../sync/timing';
 import type { FeedAccess } from './liveFeed';
 
 const POLL_INTERVAL_MS = 30_000;
 /** A socket that lost its signal never closes, so two missed heartbeats count as closed. */
 const SILENCE_LIMIT_MS = 2 * HEARTBEAT_INTERVAL_MS + 5_000;
-const FIRST_RECONNECT_MS = 1_000;
 
 /** `live` is a working socket; `polling` means that the server answers, but only when asked. */
 export type Connection = 'connecting' | 'live' | 'polling' | 'offline';
@@ -17,22 +17,6 @@ export type FeedPlatform = Pick<Platform, 'liveFeed' | 'clock' | 'network'>;
 interface WatchEvents {
   onMessage(message: FeedMessage): void;
   onConnection(connection: Connection): void;
-}
-
-function createTimer(clock: Clock, callback: () => void): { set(ms: number): void; clear(): void } {
-  let cancel: Unsubscribe | undefined;
-  return {
-    set(delayMs) {
-      cancel?.();
-      cancel = clock.after(delayMs, callback);
-    },
-    clear: () => cancel?.(),
-  };
-}
-
-/** Jittered, so that a restarted server is not met by every follower at once. */
-function reconnectDelayMs(failureCount: number): number {
-  return Math.min(FIRST_RECONNECT_MS * 2 ** failureCount, POLL_INTERVAL_MS) * (0.5 + Math.random());
 }
 
 function runFeed(
@@ -84,7 +68,7 @@ function runFeed(
   function onSocketDown(): void {
     closeSocket?.();
     silenceTimer.clear();
-    reconnectTimer.set(reconnectDelayMs(failureCount++));
+    reconnectTimer.set(backoffMs(failureCount++, POLL_INTERVAL_MS));
     if (connection === 'live') void poll();
     if (connection !== 'offline') setConnection('polling');
   }

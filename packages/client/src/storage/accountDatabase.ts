@@ -1,11 +1,15 @@
 import type { Kysely } from 'kysely';
 import { planMigration, type PlanTables } from '../plans/tables';
 import type { SqlStorage } from '../platform/sql';
+import { shareMigration, type ShareTables } from '../sharing/tables';
+import { requestMigration, type RequestTables } from '../requests/tables';
 import { openDeviceDatabase, type Migration } from './deviceDatabase';
 
 /** One line for each feature that has tables. */
 // prettier-ignore
 export type AccountTables =
+  & ShareTables
+  & RequestTables
   & PlanTables;
 
 export type AccountDatabase = Kysely<AccountTables>;
@@ -14,6 +18,8 @@ export type AccountDatabase = Kysely<AccountTables>;
 // prettier-ignore
 const migrations: Migration[] = [
   planMigration,
+  shareMigration,
+  requestMigration,
 ];
 
 export function accountDatabaseName(userId: string): string {
