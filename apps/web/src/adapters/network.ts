@@ -1,0 +1,14 @@
+import type { NetworkState } from '@pace/client/platform/device';
+
+export const browserNetwork: NetworkState = {
+  isConnected: () => navigator.onLine,
+
+  onChance(listener) {
+    const listening = new AbortController();
+    const options = { signal: listening.signal };
+    window.addEventListener('online', () => listener(), options);
+    window.addEventListener('offline', () => listener(), options);
+    document.addEventListener('visibilitychange', () => document.hidden || listener(), options);
+    return () => listening.abort();
+  },
+};

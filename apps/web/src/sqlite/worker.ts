@@ -1,0 +1,4 @@
+import { expose } from 'comlink';
+import { createTurns } from './turns';
+
+expose(createTurns());

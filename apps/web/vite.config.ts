@@ -1,0 +1,24 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+import { installable } from './build/installable';
+import { precompress } from './build/precompress';
+
+/** React Native libraries keep their browser code in `.web` files. */
+const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+
+export default defineConfig(({ command, mode }) => {
+  // React Native libraries expect both.
+  const define = { __DEV__: String(command === 'serve'), global: 'globalThis' };
+  return {
+    plugins: [react(), installable(), precompress({ isQuick: mode === 'test' })],
+    define,
+    resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
+    optimizeDeps: {
+      // It finds its wasm file by a relative address.
+      exclude: ['@sqlite.org/sqlite-wasm'],
+      rolldownOptions: { resolve: { extensions }, transform: { define } },
+    },
+    worker: { format: 'es' },
+    build: { outDir: '../../dist/web', emptyOutDir: true },
+  };
+});
