@@ -1,11 +1,14 @@
-import type { CourseData, Station } from '@pace/core/catalog/types';
+import type { Course, CourseData, FinisherRows, Station } from '@pace/core/catalog/types';
 import { fitCourseHistory } from '@pace/core/forecast/fit/fitCourseHistory';
 import { keepBelievableTimes, type SetAsideTime } from '@pace/core/pacing/believable';
 import { MIN_BAND_FINISHERS } from '@pace/core/pacing/composites';
 import { toFinisherRows, toStoredMin } from '@pace/core/pacing/finisherRows';
 import { finishPercentileTable } from '@pace/core/pacing/percentiles';
+import { toPlanCourse } from '@pace/core/plan/create';
+import { planCourseSchema } from '@pace/core/plan/schemas';
 import { InputError } from '../results/inputError';
 import type { CourseFolder } from '../results/types';
+import { validate } from '../results/validation';
 import { courseId, raceId, stationIds, type KnownStation } from './ids';
 import { describeZone } from './raceZone';
 import { withRevision } from './revision';
@@ -23,7 +26,7 @@ function totalGainM(stations: Station[]): number | null {
   );
 }
 
-function refuseUnplannable({ rows }: Pick<CourseData, 'rows'>): void {
+function refuseThinResults(rows: FinisherRows): void {
   if (rows.finish_min.length < MIN_BAND_FINISHERS) {
     throw new InputError(
       `A course needs at least ${MIN_BAND_FINISHERS} finishers with believable times, and this ` +
@@ -37,6 +40,10 @@ function refuseUnplannable({ rows }: Pick<CourseData, 'rows'>): void {
   }
 }
 
+function refuseUnplannable(course: Course): void {
+  validate(planCourseSchema.strict(), toPlanCourse(course), 'No plan could be saved for it: ');
+}
+
 /** Everything that the catalog holds about a course, worked out from its folder. */
 export function buildCourse(folder: CourseFolder, knownStations: KnownStation[]): BuiltCourse {
   const { slug, facts } = folder;
@@ -47,7 +54,7 @@ export function buildCourse(folder: CourseFolder, knownStations: KnownStation[])
   }));
   const { years, setAside } = keepBelievableTimes(stations, folder.results);
   const { rows, rowYears } = toFinisherRows(years);
-  refuseUnplannable({ rows });
+  refuseThinResults(rows);
 
   const course = {
     id: courseId(slug),
@@ -72,5 +79,7 @@ export function buildCourse(folder: CourseFolder, knownStations: KnownStation[])
     finish_percentiles_min: finishPercentileTable(years).map(toStoredMin),
     history: fitCourseHistory(stations, years),
   };
-  return { ...withRevision(course, rows), rowYears, setAside };
+  const data = withRevision(course, rows);
+  refuseUnplannable(data.course);
+  return { ...data, rowYears, setAside };
 }

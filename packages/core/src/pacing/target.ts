@@ -38,3 +38,8 @@ export function readTarget(tableMin: number[], mode: PlanMode, text: string): Pa
   const problem = targetProblem(tableMin, target);
   return problem === null ? accept(target) : refuse(problem);
 }
+
+/** Whether the text looks like the start of a good target, as `2` is of `28`. */
+export function mayBecomeTarget(tableMin: number[], mode: PlanMode, text: string): boolean {
+  return ['0', '9', '00', '59'].some((rest) => readTarget(tableMin, mode, text + rest).ok);
+}

@@ -1,0 +1,46 @@
+import type { CourseSummary, Race } from '@pace/core/catalog/types';
+import type { Units } from '@pace/core/plan/types';
+import { formatDistance, formatHeight } from '@pace/core/units/units';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { Stack } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { Heading, Text } from '../../components/Text';
+import { useUnits } from '../../hooks/useUnits';
+import { useAppNavigation } from '../../navigation/routes';
+import { space } from '../../theme/tokens';
+
+function describeCourse(course: CourseSummary, units: Units): string {
+  const gain =
+    course.gain_m === null ? 'gain unknown' : `${formatHeight(course.gain_m, units)} gain`;
+  return `${course.station_count} stations · ${gain} · ${course.course_as_of} route`;
+}
+
+export function RaceCard({ race }: { race: Race }): ReactElement {
+  const navigation = useAppNavigation();
+  const units = useUnits();
+  return (
+    <Card flush testID="races.race">
+      <Stack gap="none" style={styles.heading}>
+        <Heading>{race.name}</Heading>
+        <Text variant="small" tone="quiet">
+          {race.location_region} · {race.year}
+        </Text>
+      </Stack>
+      {race.courses.map((course) => (
+        <ListRow
+          key={course.id}
+          title={`${course.distance_label} · ${formatDistance(course.distance_km, units)}`}
+          detail={describeCourse(course, units)}
+          onPress={() => navigation.navigate('BuildPlan', { slug: course.slug })}
+          testID={`races.course.${course.slug}`}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: space.lg, paddingVertical: space.md },
+});
