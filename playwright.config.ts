@@ -1,5 +1,8 @@
+import { register } from 'node:module';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './test/browser/support/chromium';
+
+register('./test/browser/support/jsonImports.mjs', import.meta.url);
 
 // Workers load this file again. They inherit the id, so each run has one folder of its own.
 process.env.BROWSER_RUN_ID ??= String(process.pid);
