@@ -1,10 +1,8 @@
 import type { CommandStamp } from '@pace/core/sync/commands';
-import type { TaggedPlan } from '@pace/core/sync/protocol';
 import { toInstant } from '@pace/core/time/instant';
 import { atom } from 'jotai/vanilla';
 import { v4 as createId } from 'uuid';
 import { readBacklog, type Backlog } from '../plans/backlog';
-import { storeConfirmed } from '../plans/confirmedPlans';
 import { createPlanStore } from '../plans/planStore';
 import { createReplica, type Replica, type ReplicaOptions } from '../plans/replica';
 import type { PlanStore } from '../plans/types';
@@ -32,16 +30,13 @@ export interface Downlink {
 export interface PlanSyncOptions extends Omit<ReplicaOptions, 'siblings' | 'onSiblingChange'> {
   platform: Pick<Platform, 'clock' | 'network' | 'siblings' | 'monitoring'>;
   push: PushCommands;
-  /** Without one, the caller brings the news through `receive`. */
-  openDownlink?(replica: Replica, wake: () => void): Downlink;
+  openDownlink(replica: Replica, wake: () => void): Downlink;
   tasks?: BackgroundTask[];
 }
 
 export interface PlanSync {
   plans: PlanStore;
   sync: Sync;
-  /** Stores a plan as the server has just sent it. */
-  receive(planId: string, current: TaggedPlan | null): Promise<void>;
   /** Stops sending. The database stays open, for its owner to close. */
   close(): Promise<void>;
 }
@@ -82,11 +77,11 @@ export function createPlanSync(options: PlanSyncOptions): PlanSync {
   const siblingTimer = createTimer(clock, wake);
   const onSiblingChange = () => siblingTimer.set(SIBLING_GRACE_MS);
   const replica = createReplica({ ...options, siblings, onSiblingChange });
-  const downlink = options.openDownlink?.(replica, wake);
+  const downlink = options.openDownlink(replica, wake);
 
   async function listSteps(): Promise<Step[]> {
     const { live, others } = await listPushSteps(replica, push, monitoring);
-    const rest = downlink ? [downlink.liveStep, ...others, ...downlink.otherSteps] : others;
+    const rest = [downlink.liveStep, ...others, ...downlink.otherSteps];
     return [...live, ...rest, { run: async () => store.set(hasCaughtUpAtom, true) }, ...tasks];
   }
 
@@ -98,7 +93,7 @@ export function createPlanSync(options: PlanSyncOptions): PlanSync {
   });
 
   const stopWaitingForChances = network.onChance(() => {
-    downlink?.onChance();
+    downlink.onChance();
     wake();
   });
   wake();
@@ -112,16 +107,11 @@ export function createPlanSync(options: PlanSyncOptions): PlanSync {
       wake,
       countUnsent: () => countUnsent(replica, tasks),
     },
-    receive: (planId, current) =>
-      replica.write(async (trx, touch) => {
-        await storeConfirmed(trx, planId, current);
-        touch(planId);
-      }),
     close() {
       stop();
       stopWaitingForChances();
       siblingTimer.clear();
-      downlink?.close();
+      downlink.close();
       return replica.close();
     },
   };
