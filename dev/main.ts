@@ -19,13 +19,11 @@ function explainDatabaseFault({ message, code }: NodeJS.ErrnoException): never {
 
 await runUntilStopped(async () => {
   const mailCatcher = await startMailCatcher(printMail);
-  const port = process.env.PORT || '3000';
   const settings = readSettings({
-    HOST: 'localhost',
+    HOST: '127.0.0.1',
     LOG_LEVEL: 'warn',
-    PUBLIC_URL: `http://localhost:${port}`,
     ...process.env,
-    PORT: port,
+    PUBLIC_URL: process.env.PUBLIC_URL || 'http://localhost',
     DATABASE_URL: process.env.DATABASE_URL || localDatabaseUrl('pace_planner'),
     SMTP_URL: mailCatcher.smtpUrl,
   });
@@ -36,6 +34,8 @@ await runUntilStopped(async () => {
     bundledCatalog,
     extraRoutes: serveDemo,
   });
+  // With PORT=0, the port is known only now.
+  if (!process.env.PUBLIC_URL) settings.publicUrl += `:${server.port}`;
 
   console.log(`\nPace Planner is running at ${settings.publicUrl}`);
   console.log(`Demo of a race, replayed at speed: ${settings.publicUrl}${DEMO_PATH}`);

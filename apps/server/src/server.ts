@@ -8,6 +8,7 @@ import { openDatabase } from './database/database';
 import { openNotifications } from './database/notifications';
 import { createHttpServer } from './http/createHttpServer';
 import type { LogStream } from './http/logging';
+import { shutDown } from './http/shutDown';
 import { createThrottle } from './http/throttle';
 import { startJobs } from './jobs/jobs';
 import { SetupError, type Settings } from './settings';
@@ -73,7 +74,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await registerFeatures(app, context);
     if (extraRoutes) await app.register(extraRoutes);
     if (website) await registerWebsite(app, settings, website);
-    return { port: await listen(app, settings), app, context, close: () => app.close() };
+    return { port: await listen(app, settings), app, context, close: () => shutDown(app) };
   } catch (error) {
     await app.close();
     throw error;

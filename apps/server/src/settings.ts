@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import { number, object, string, ValidationError } from 'yup';
 
 export interface Limits {
@@ -57,7 +58,11 @@ const environmentSchema = object({
   HOST: string().default('0.0.0.0'),
   DATABASE_POOL_SIZE: wholeNumber(10, 2, 1000),
   MAIL_FROM: string(),
-  TRUSTED_PROXIES: string(),
+  TRUSTED_PROXIES: string().test({
+    message: 'TRUSTED_PROXIES must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
+    test: (text) =>
+      splitList(text).every((item) => ipaddr.isValid(item) || ipaddr.isValidCIDR(item)),
+  }),
   LOG_LEVEL: string().lowercase().oneOf(LOG_LEVELS).default('info'),
   SENTRY_DSN: address(/^https?:\/\/\w+@[\w.-]+(:\d+)?\/./, 'https://key@host/1').optional(),
   APPLE_APP_IDS: string(),

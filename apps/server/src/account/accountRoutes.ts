@@ -1,12 +1,13 @@
 import { codeSchema, passwordChangeSchema, profileChangeSchema } from '@pace/core/account/schemas';
 import type { ProfileReply } from '@pace/core/account/types';
+import { ACCOUNT_HEADER } from '@pace/core/http/protocol';
 import type { FastifyInstance } from 'fastify';
 import { clearTokenCookies } from '../auth/credentials';
 import type { MailedCodes } from '../auth/mailedCodes';
 import type { ServerContext } from '../context';
 import { parseInput } from '../http/input';
 import { changePassword } from './changePassword';
-import { deleteAccount } from './deleteAccount';
+import { deleteAccount, isAccountGone } from './deleteAccount';
 import { loadProfile, toProfile, updateProfile, type ProfileRow } from './profiles';
 
 function profileReply(row: ProfileRow): ProfileReply {
@@ -59,6 +60,8 @@ export function accountRoutes(
   });
 
   app.delete('/account', async (request, reply) => {
+    // A device whose reply was lost asks again, and must hear that it worked to wipe its copy.
+    if (await isAccountGone(db, request.headers[ACCOUNT_HEADER])) return reply.status(204).send();
     await deleteAccount(db, codes, (await requireUser(request)).id);
     clearTokenCookies(reply.status(204), settings);
   });

@@ -1,3 +1,4 @@
+import { validate as isUuid } from 'uuid';
 import type { MailedCodes } from '../auth/mailedCodes';
 import type { Database } from '../database/database';
 import { forgetThrottled } from '../http/throttle';
@@ -28,4 +29,10 @@ export async function deleteAccount(
     await forgetThrottled(trx, userId);
     await forgetThrottled(trx, email);
   });
+}
+
+export async function isAccountGone(db: Database, id: unknown): Promise<boolean> {
+  if (typeof id !== 'string' || !isUuid(id)) return false;
+  const profile = db.selectFrom('profiles').select('id').where('id', '=', id);
+  return (await profile.executeTakeFirst()) === undefined;
 }

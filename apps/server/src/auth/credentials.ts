@@ -1,6 +1,6 @@
 import { fastifyCookie, type CookieSerializeOptions } from '@fastify/cookie';
 import type { Tokens } from '@pace/core/account/types';
-import { ACCOUNT_HEADER, TOKEN_MODE_HEADER } from '@pace/core/http/protocol';
+import { ACCOUNT_HEADER } from '@pace/core/http/protocol';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Settings } from '../settings';
 import { SESSION_LIFE_MS, type Credential } from './sessions';
@@ -17,10 +17,14 @@ function cookieOptions(settings: Settings, path: string): CookieSerializeOptions
 
 function readCredential(headers: Headers, cookieName: string, token?: string): Credential | null {
   const accountId = headers[ACCOUNT_HEADER]?.toString() ?? null;
-  if (token) return { token, accountId };
+  if (token) return { token, accountId, isCookie: false };
   // Browsers add cookies to other sites' requests too, but never this header.
   if (accountId === null) return null;
-  return { token: fastifyCookie.parse(headers.cookie ?? '')[cookieName] ?? '', accountId };
+  return {
+    token: fastifyCookie.parse(headers.cookie ?? '')[cookieName] ?? '',
+    accountId,
+    isCookie: true,
+  };
 }
 
 export function readAccessCredential(headers: Headers): Credential | null {
@@ -32,16 +36,9 @@ export function readRefreshCredential(headers: Headers, tokenInBody?: string): C
   return readCredential(headers, REFRESH_COOKIE, tokenInBody);
 }
 
-/** Gives the tokens that belong in the reply's body: none, when they went as cookies. */
-export function handOverTokens(
-  reply: FastifyReply,
-  settings: Settings,
-  tokens: Tokens,
-): Partial<Tokens> {
-  if (reply.request.headers[TOKEN_MODE_HEADER] !== 'cookie') return tokens;
+export function setTokenCookies(reply: FastifyReply, settings: Settings, tokens: Tokens): void {
   reply.setCookie(ACCESS_COOKIE, tokens.access_token, cookieOptions(settings, '/'));
   reply.setCookie(REFRESH_COOKIE, tokens.refresh_token, cookieOptions(settings, '/auth'));
-  return {};
 }
 
 export function clearTokenCookies(reply: FastifyReply, settings: Settings): void {

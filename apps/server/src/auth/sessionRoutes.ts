@@ -2,7 +2,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { object, string } from 'yup';
 import type { ServerContext } from '../context';
 import { parseInput } from '../http/input';
-import { clearTokenCookies, handOverTokens, readRefreshCredential } from './credentials';
+import { clearTokenCookies, readRefreshCredential, setTokenCookies } from './credentials';
 import { notSignedIn } from './guards';
 import { endSession, findByRefreshToken, renewSession, type Credential } from './sessions';
 
@@ -16,9 +16,13 @@ function requireCredential({ headers, body = {} }: FastifyRequest): Credential {
 
 export function sessionRoutes(app: FastifyInstance, { db, clock, settings }: ServerContext): void {
   app.post('/auth/refresh', async (request, reply) => {
-    const tokens = await renewSession(db, requireCredential(request), clock.now());
+    const credential = requireCredential(request);
+    const tokens = await renewSession(db, credential, clock.now());
     if (!tokens) throw notSignedIn();
-    return handOverTokens(reply, settings, tokens);
+    // They go back the way they came, so a script cannot trade a cookie for tokens it can read.
+    if (!credential.isCookie) return tokens;
+    setTokenCookies(reply, settings, tokens);
+    return {};
   });
 
   app.post('/auth/logout', async (request, reply) => {

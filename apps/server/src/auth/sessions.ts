@@ -14,6 +14,7 @@ export interface Credential {
   token: string;
   /** The account that the sender believes it is acting for, if it says. */
   accountId: string | null;
+  isCookie: boolean;
 }
 
 async function issueTokens(

@@ -6,11 +6,12 @@ import {
   signUpSchema,
 } from '@pace/core/account/schemas';
 import type { SignInReply } from '@pace/core/account/types';
+import { TOKEN_MODE_HEADER } from '@pace/core/http/protocol';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { findProfileByEmail, toProfile } from '../account/profiles';
 import type { ServerContext } from '../context';
 import { parseInput } from '../http/input';
-import { handOverTokens } from './credentials';
+import { setTokenCookies } from './credentials';
 import type { MailedCodes } from './mailedCodes';
 import { hashNewPassword, PASSWORD_GUESSES } from './passwords';
 import { signInByPassword, signInByProvedAddress, signUp, type SignedIn } from './signIn';
@@ -28,11 +29,11 @@ export function signInRoutes(
   const counted = { preHandler: ({ ip }: { ip: string }) => attempts.consume(ip) };
 
   function welcome(reply: FastifyReply, signedIn: SignedIn): SignInReply {
-    return {
-      profile: toProfile(signedIn.profile),
-      needs_new_password: signedIn.needsNewPassword ?? false,
-      ...handOverTokens(reply, settings, signedIn.tokens),
-    };
+    const { profile, tokens, needsNewPassword = false } = signedIn;
+    const greeting = { profile: toProfile(profile), needs_new_password: needsNewPassword };
+    if (reply.request.headers[TOKEN_MODE_HEADER] !== 'cookie') return { ...greeting, ...tokens };
+    setTokenCookies(reply, settings, tokens);
+    return greeting;
   }
 
   app.post('/auth/sign-up', counted, async ({ body, log }, reply) => {

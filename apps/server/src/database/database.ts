@@ -21,6 +21,7 @@ function createPool(url: string, size: number): pg.Pool {
     max: size,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     types,
   });
   // Unheard, a dropped connection ends the process. The pool replaces it, and its query rejects.

@@ -18,7 +18,8 @@ export function parseInput<Schema extends AnySchema>(
   try {
     return schema.validateSync(input, { stripUnknown: true });
   } catch (error) {
-    if (!ValidationError.isError(error)) throw error;
-    throw new ApiError(400, 'invalid_request', describe(error));
+    // yup itself throws on some values, such as an object whose `toString` is no function.
+    const message = ValidationError.isError(error) ? describe(error) : 'Check each field’s type.';
+    throw new ApiError(400, 'invalid_request', message);
   }
 }

@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Limits } from '../settings';
 import { ApiError } from './errors';
+import { countedAs } from './network';
 import { tooManyTries } from './throttle';
 
 /** A route that needs more sets its own `bodyLimit`. */
@@ -13,7 +14,7 @@ const MAX_BODY_DEPTH = 16;
 export function limitRequestRate(app: FastifyInstance, { requestsPerMinute }: Limits): void {
   const limiter = new RateLimiterMemory({ points: requestsPerMinute, duration: 60 });
   app.addHook('onRequest', async ({ ip }) => {
-    const { consumedPoints, msBeforeNext } = await limiter.penalty(ip);
+    const { consumedPoints, msBeforeNext } = await limiter.penalty(countedAs(ip));
     if (consumedPoints > requestsPerMinute) throw tooManyTries(msBeforeNext);
   });
 }
@@ -29,8 +30,10 @@ export function limitSockets(app: FastifyInstance, limits: Limits): void {
     else countByAddress.delete(ip);
   }
 
-  app.addHook('onRequest', async ({ ws, ip, socket }) => {
+  app.addHook('onRequest', async (request) => {
+    const { ws, socket } = request;
     if (!ws || socket.destroyed) return;
+    const ip = countedAs(request.ip);
     const held = countByAddress.get(ip) ?? 0;
     if (total >= limits.socketsPerProcess || held >= limits.socketsPerAddress) {
       throw new ApiError(429, 'too_many_sockets', 'Too many open sockets. Poll instead.', 30);

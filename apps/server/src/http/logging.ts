@@ -14,6 +14,8 @@ export function loggerOptions(level: string, stream?: LogStream): FastifyServerO
   return {
     level,
     stream,
+    // Plugins log addresses under these names.
+    redact: ['path', 'url'],
     serializers: {
       req: ({ method }) => ({ method }),
       err: ({ name, code, message, stack }) => ({

@@ -3,6 +3,7 @@ import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import type { Database } from '../database/database';
 import { digest } from '../secrets';
 import { ApiError } from './errors';
+import { countedAs } from './network';
 
 export interface ThrottleRule {
   name: string;
@@ -17,6 +18,10 @@ export interface Throttle {
   /** Takes back a try that proved honest. Counting first keeps parallel guesses inside the limit. */
   refund(subject: string): Promise<void>;
   reset(subject: string): Promise<void>;
+}
+
+function keyOf(subject: string): string {
+  return digest(countedAs(subject));
 }
 
 export function tooManyTries(waitMs: number): ApiError {
@@ -39,14 +44,14 @@ export function createThrottle(pool: pg.Pool, { name, limit, windowSec }: Thrott
   });
   return {
     async consume(subject, tries = 1) {
-      const { consumedPoints, msBeforeNext } = await limiter.penalty(digest(subject), tries);
+      const { consumedPoints, msBeforeNext } = await limiter.penalty(keyOf(subject), tries);
       if (consumedPoints > limit) throw tooManyTries(msBeforeNext);
     },
     async refund(subject) {
-      await limiter.reward(digest(subject));
+      await limiter.reward(keyOf(subject));
     },
     async reset(subject) {
-      await limiter.delete(digest(subject));
+      await limiter.delete(keyOf(subject));
     },
   };
 }
@@ -55,6 +60,6 @@ export function createThrottle(pool: pg.Pool, { name, limit, windowSec }: Thrott
 export async function forgetThrottled(db: Database, subject: string): Promise<void> {
   await db
     .deleteFrom('throttles')
-    .where('key', 'like', `%:${digest(subject)}`)
+    .where('key', 'like', `%:${keyOf(subject)}`)
     .execute();
 }

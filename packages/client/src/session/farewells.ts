@@ -1,15 +1,12 @@
-import { Mutex } from 'async-mutex';
 import type { Farewell, SessionCache } from './sessionCache';
 
 type Steps = Record<Farewell['step'], (userId: string) => Promise<void>>;
 
 /**
- * Signing out works with no signal, so what it leaves undone is written down. This gives the
- * function that does it; a step that fails stays for the next call.
+ * Signing out works with no signal, so what it leaves undone is written down and done here. A step
+ * that fails stays for the next call.
  */
-export function createFarewellSettler(cache: SessionCache, steps: Steps): () => Promise<void> {
-  const turns = new Mutex();
-
+export async function settleFarewells(cache: SessionCache, steps: Steps): Promise<void> {
   async function settle({ user_id, step }: Farewell): Promise<void> {
     await steps[step](user_id);
     await cache.update(({ farewells }) => ({
@@ -17,9 +14,6 @@ export function createFarewellSettler(cache: SessionCache, steps: Steps): () => 
     }));
   }
 
-  return () =>
-    turns.runExclusive(async () => {
-      const cached = await cache.read().catch(() => null);
-      await Promise.allSettled(cached?.farewells.map(settle) ?? []);
-    });
+  const cached = await cache.read().catch(() => null);
+  await Promise.allSettled(cached?.farewells.map(settle) ?? []);
 }

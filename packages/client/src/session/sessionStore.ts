@@ -1,12 +1,13 @@
 import type { RedeemForm } from '@pace/core/account/schemas';
 import type { Profile, ProfileReply } from '@pace/core/account/types';
+import { Mutex } from 'async-mutex';
 import type { createStore } from 'jotai/vanilla';
 import { SessionExpiredError } from '../http/errors';
 import type { HttpLink } from '../http/request';
 import type { Platform } from '../platform/platform';
 import { createAccountApis } from './accountApis';
 import type { SignInOutcome } from './authClient';
-import { createFarewellSettler } from './farewells';
+import { settleFarewells } from './farewells';
 import { createProfileTask } from './profileTask';
 import { createSessionAtoms } from './sessionAtoms';
 import { createSessionCache } from './sessionCache';
@@ -24,24 +25,29 @@ export function createSessionStore(
   const cache = createSessionCache(platform, store);
   const atoms = createSessionAtoms(cache.cachedAtom);
   const apiFor = createAccountApis(platform, auth, cache);
-  const settleFarewells = createFarewellSettler(cache, {
-    erase_copy: (userId) => hooks.eraseAccountData(userId),
-    end_session: (userId) => auth.signOut(userId),
-  });
-  const stopSettling = network.onChance(() => void settleFarewells());
-  void settleFarewells();
+  // What an earlier sign-out still owes must not undo a sign-in that is under way.
+  const doorway = new Mutex();
+  const stopSettling = network.onChance(() => doorway.isLocked() || settle());
+  settle();
 
-  async function enter(signingIn: Promise<SignInOutcome>): Promise<SignInOutcome> {
-    const outcome = await signingIn;
-    await cache.update((cached) => afterSignIn(cached, outcome.profile));
-    hooks.wakeSender();
-    void settleFarewells();
-    return outcome;
+  function settle(): void {
+    const steps = { erase_copy: hooks.eraseAccountData, end_session: auth.signOut };
+    void doorway.runExclusive(() => settleFarewells(cache, steps));
+  }
+
+  function enter(signIn: () => Promise<SignInOutcome>): Promise<SignInOutcome> {
+    return doorway.runExclusive(async () => {
+      const outcome = await signIn();
+      await cache.update((cached) => afterSignIn(cached, outcome.profile));
+      hooks.wakeSender();
+      settle();
+      return outcome;
+    });
   }
 
   async function leave(userId: string, eraseCopy: boolean): Promise<void> {
     await cache.update((cached) => afterSignOut(cached, userId, eraseCopy));
-    void settleFarewells();
+    settle();
   }
 
   /** The account that this tab shows, which is the one that the user means. */
@@ -67,17 +73,17 @@ export function createSessionStore(
         if (!(error instanceof SessionExpiredError)) throw error;
       }
     }
-    return enter(auth.redeemCode({ email, code }));
+    return enter(() => auth.redeemCode({ email, code }));
   }
 
   return {
     ...atoms,
     apiFor,
     profileTask: (userId) => createProfileTask(cache, apiFor(userId), clock, userId),
-    signUp: (form) => enter(auth.signUp({ units: store.get(atoms.unitsAtom), ...form })),
-    signIn: (form) => enter(auth.signIn(form)),
+    signUp: (form) => enter(() => auth.signUp({ units: store.get(atoms.unitsAtom), ...form })),
+    signIn: (form) => enter(() => auth.signIn(form)),
     redeemCode,
-    resetPassword: (form) => enter(auth.resetPassword(form)),
+    resetPassword: (form) => enter(() => auth.resetPassword(form)),
     signOut: async (options) => leave(shownUserId(), options?.eraseCopy ?? false),
     async changeProfile(change) {
       await cache.update((cached) => afterProfileChange(cached, change));
