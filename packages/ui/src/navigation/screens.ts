@@ -2,6 +2,12 @@ import { defineScreen, type ScreenDefinition } from './defineScreen';
 
 /** These exist only while someone is signed in. */
 export const accountScreens: ScreenDefinition[] = [
+  defineScreen(
+    'Share',
+    'plan/:planId/share',
+    'Share',
+    () => import('../features/share/ShareScreen'),
+  ),
   defineScreen('MyPlans', '', 'My Plans', () => import('../features/plans/MyPlansScreen')),
   defineScreen(
     'PlanDetail',
@@ -72,6 +78,24 @@ export const accountScreens: ScreenDefinition[] = [
 ];
 
 export const publicScreens: ScreenDefinition[] = [
+  defineScreen(
+    'Following',
+    'following',
+    'Following',
+    () => import('../features/follow/FollowingScreen'),
+  ),
+  defineScreen(
+    'Dashboard',
+    'follow/:code',
+    'Live dashboard',
+    () => import('../features/follow/DashboardScreen'),
+  ),
+  defineScreen(
+    'CrewDashboard',
+    'crew/:secret',
+    'Crew dashboard',
+    () => import('../features/follow/CrewDashboardScreen'),
+  ),
   defineScreen('SignIn', 'sign-in', 'Sign in', () => import('../features/auth/SignInScreen')),
   defineScreen('SignUp', 'sign-up', 'Sign up', () => import('../features/auth/SignUpScreen')),
   defineScreen(

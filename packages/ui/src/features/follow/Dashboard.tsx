@@ -1,0 +1,99 @@
+import type { FollowedRunner } from '@pace/client/following/types';
+import type { Units } from '@pace/core/plan/types';
+import { estimatedKm } from '@pace/core/sharing/whereabouts';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { CourseProfile } from '../../charts/CourseProfile';
+import { Card } from '../../components/Card';
+import { Columns } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useUnits } from '../../hooks/useUnits';
+import { ResultSlab } from '../results/ResultSlab';
+import { ConnectionLine } from './ConnectionLine';
+import { Outlook } from './Outlook';
+import { RunnerSlab } from './RunnerSlab';
+import { UnitsSwitch } from './UnitsSwitch';
+import type { WatchedRace } from './useWatchedRace';
+import { describeRace } from './wording';
+
+interface DashboardProps {
+  runner: FollowedRunner;
+  race: WatchedRace;
+  table: ReactNode;
+  banner?: ReactNode;
+  footer?: ReactNode;
+  /** Goes straight under the answer. */
+  children?: ReactNode;
+}
+
+/** One runner's race, for a follower and for the crew alike. */
+export function Dashboard({
+  runner,
+  race,
+  table,
+  banner,
+  footer,
+  children,
+}: DashboardProps): ReactElement {
+  const { progress } = race;
+  const units = useUnits();
+  return (
+    <Screen
+      title={runner.view.runner_name}
+      subtitle={describeRace(progress)}
+      actions={<UnitsSwitch />}
+      banner={
+        <>
+          <ConnectionLine runner={runner} now={race.now} />
+          {banner}
+        </>
+      }
+      footer={footer}
+      testID="dashboard"
+    >
+      <Columns
+        first={
+          <>
+            {progress.plan.status === 'completed' ? (
+              <ResultSlab progress={progress} units={units} />
+            ) : (
+              <RunnerSlab race={race} units={units} />
+            )}
+            {children}
+            <Outlook {...race} />
+            <ProfileCard race={race} units={units} />
+          </>
+        }
+        second={
+          <>
+            {table}
+            <Text variant="small" tone="quiet" align="center">
+              Clock times are the race’s own ({progress.zone.name.replace(/_/g, ' ')}).
+            </Text>
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+function ProfileCard({ race, units }: { race: WatchedRace; units: Units }): ReactElement {
+  const { plan, darkness, next } = useDeferredValue(race.progress);
+  const runnerKm = useDeferredValue(estimatedKm(race.progress, race.outlook, race.now));
+  return (
+    <Card gap="sm">
+      <CourseProfile
+        course={plan.course}
+        units={units}
+        nights={darkness?.nights}
+        runnerKm={runnerKm}
+        testID="dashboard.profile"
+      />
+      {runnerKm !== null && next && (
+        <Text variant="small" tone="quiet">
+          The runner’s place is estimated from the last check-in, not by GPS.
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,95 @@
+import type { ShareLink } from '@pace/core/sharing/types';
+import { useAtomValue } from 'jotai';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Dialog } from '../../components/Dialog';
+import { Screen } from '../../components/Screen';
+import { EmptyState, LoadingState } from '../../components/States';
+import { useClient } from '../../hooks/useClient';
+import { useIsWide } from '../../hooks/useIsWide';
+import type { ScreenProps } from '../../navigation/routes';
+import { space } from '../../theme/tokens';
+import { FollowCard } from './FollowCard';
+import { FollowForm } from './FollowForm';
+import { UnfollowDialog } from './UnfollowDialog';
+
+export default function FollowingScreen({ navigation }: ScreenProps<'Following'>): ReactElement {
+  const follows = useAtomValue(useClient().following.followsAtom);
+  const isWide = useIsWide();
+  const [isAdding, setIsAdding] = useState(false);
+  const [leaving, setLeaving] = useState<ShareLink | null>(null);
+
+  function open({ kind, token }: ShareLink): void {
+    setIsAdding(false);
+    if (kind === 'crew') navigation.navigate('CrewDashboard', { secret: token });
+    else navigation.navigate('Dashboard', { code: token });
+  }
+
+  if (follows.state !== 'ready') {
+    return (
+      <Screen title="Following" section="Following">
+        <LoadingState />
+      </Screen>
+    );
+  }
+
+  if (follows.value.length === 0) {
+    return (
+      <Screen title="Following" section="Following" narrow testID="following">
+        <Card title="Follow a runner">
+          <FollowForm onFollowed={open} />
+        </Card>
+        <EmptyState
+          icon="follow"
+          title="Nobody yet"
+          message="Every runner that you follow shows here, live: last station, ahead or behind, and next arrival. No account is needed."
+          testID="following.empty"
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title="Following"
+      section="Following"
+      actions={
+        <Button
+          kind="primary"
+          label="Follow a runner"
+          onPress={() => setIsAdding(true)}
+          testID="following.add"
+        />
+      }
+      testID="following"
+    >
+      <View style={styles.grid}>
+        {follows.value.map((follow) => (
+          <View key={follow.token} style={[styles.cell, isWide && styles.third]}>
+            <FollowCard
+              follow={follow}
+              onOpen={() => open(follow)}
+              onRemove={() => setLeaving(follow)}
+            />
+          </View>
+        ))}
+      </View>
+      {isAdding && (
+        <Dialog title="Follow a runner" onClose={() => setIsAdding(false)}>
+          <FollowForm onFollowed={open} />
+        </Dialog>
+      )}
+      {leaving && <UnfollowDialog link={leaving} onClose={() => setLeaving(null)} />}
+    </Screen>
+  );
+}
+
+const HALF_GAP = space.md / 2;
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP },
+  cell: { width: '100%', padding: HALF_GAP },
+  third: { width: '33.33%' },
+});
