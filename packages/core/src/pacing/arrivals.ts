@@ -37,7 +37,8 @@ export function placeUntimed(stations: Place[], arrivalsMin: (number | null)[]):
 export function forceRising(stations: Place[], arrivalsMin: number[]): number[] {
   const shortestMin = stations.map(({ cum_km }, index) => {
     const segmentKm = cum_km - (stations[index - 1]?.cum_km ?? 0);
-    return Math.max(MIN_SEGMENT_MIN, fastestPossibleMin(segmentKm)) + ROUNDING_SLACK_MIN;
+    // Whole minutes, so that the limit still holds once a saved plan is rounded to them.
+    return Math.max(MIN_SEGMENT_MIN, Math.ceil(fastestPossibleMin(segmentKm))) + ROUNDING_SLACK_MIN;
   });
   const risingMin = [...arrivalsMin];
   const finishIndex = stations.length - 1;
