@@ -3,15 +3,16 @@ import type { Platform } from './platform/platform';
 
 const REFRESH_EVERY_MS = 30_000;
 
-/** Refreshes now, whenever signal may be back, and every half minute, until it is stopped. */
+/** Refreshes now, whenever signal may be back, and at intervals, until it is stopped. */
 export function keepFresh(
   { clock, network }: Pick<Platform, 'clock' | 'network'>,
   refresh: () => Promise<unknown>,
+  everyMs = REFRESH_EVERY_MS,
 ): Unsubscribe {
   let cancelTimer: Unsubscribe | undefined;
   function run(): void {
     cancelTimer?.();
-    cancelTimer = clock.after(REFRESH_EVERY_MS, run);
+    cancelTimer = clock.after(everyMs, run);
     void refresh();
   }
   const stopListening = network.onChance(run);
