@@ -1,8 +1,8 @@
 import { cleanCrewName } from '@pace/core/sharing/crewMember';
 import type { CrewMember } from '@pace/core/sharing/types';
 import { atom, type Atom, type createStore, type PrimitiveAtom } from 'jotai/vanilla';
-import { v4 as newId } from 'uuid';
 import type { Follow, FollowingStore } from '../following/types';
+import { newId } from '../ids';
 import type { Loadable } from '../loadable';
 import type { Platform } from '../platform/platform';
 import type { CrewDesk } from './crewDesk';

@@ -1,9 +1,9 @@
 import { isWellFormed } from '@pace/core/sharing/links';
 import type { ShareLink } from '@pace/core/sharing/types';
-import { atom, type Atom, type createStore } from 'jotai/vanilla';
-import { v4 as newId } from 'uuid';
+import { atom, type Atom, type createStore, type Getter } from 'jotai/vanilla';
 import { sendRequest, type HttpLink } from '../http/request';
 import { keepFresh } from '../keepFresh';
+import { newId } from '../ids';
 import type { Loadable } from '../loadable';
 import type { Platform } from '../platform/platform';
 import type { SessionStore } from '../session/types';
@@ -16,6 +16,7 @@ import type { FeedPlatform } from './watchFeed';
 
 type FollowingPlatform = FeedPlatform & HttpLink & Pick<Platform, 'quickStore' | 'siblings'>;
 
+const LIST_ORDER = ['live', 'draft', 'completed', 'unknown'];
 const UNKNOWN_LINK_MESSAGE =
   'No plan is shared under this code. Check it, or ask the runner for a new one.';
 
@@ -87,6 +88,25 @@ export function createFollowingStore(
     };
   }
 
+  function runnerAtom(link: ShareLink): Atom<Loadable<FollowedRunner>> {
+    if (!isWellFormed(link)) return malformedAtom;
+    const found = runnerAtoms.get(link.token) ?? createRunnerAtom(platform, store, memoryOf(link));
+    runnerAtoms.set(link.token, found);
+    return found;
+  }
+
+  function inOrderOfInterest(get: Getter): Loadable<Follow[]> {
+    const follows = get(followsAtom);
+    if (follows.state !== 'ready') return follows;
+    const rank = (follow: Follow): number => {
+      const runner = follow.status === 'following' ? get(runnerAtom(follow)) : null;
+      return LIST_ORDER.indexOf(
+        runner?.state === 'ready' ? runner.value.view.plan.status : 'unknown',
+      );
+    };
+    return { ...follows, value: [...follows.value].sort((a, b) => rank(a) - rank(b)) };
+  }
+
   async function followSession(): Promise<void> {
     if (store.get(sessionAtom).state === 'loading') return;
     await cache.update((follows) => withoutOtherAccounts(follows, currentCaller().userId));
@@ -99,15 +119,9 @@ export function createFollowingStore(
   followsAtom.onMount = () => keepFresh(platform, membership.pushAndPull);
 
   return {
-    followsAtom,
+    followsAtom: atom(inOrderOfInterest),
     readFollows: cache.read,
-    runnerAtom(link) {
-      if (!isWellFormed(link)) return malformedAtom;
-      const runnerAtom =
-        runnerAtoms.get(link.token) ?? createRunnerAtom(platform, store, memoryOf(link));
-      runnerAtoms.set(link.token, runnerAtom);
-      return runnerAtom;
-    },
+    runnerAtom,
     async follow(link) {
       const access = await accessTo(link);
       const { type } = await platform.liveFeed.read(access);

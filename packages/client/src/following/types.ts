@@ -32,7 +32,7 @@ export interface FollowedRunner extends Sighting {
 }
 
 export interface FollowingStore {
-  /** The follows of this device and of the account, newest first. */
+  /** The follows of this device and of the account, live races first. */
   followsAtom: Atom<Loadable<Follow[]>>;
   /**
    * The same atom for the same link. It is live while it is watched, and its first answer adds the

@@ -12,6 +12,7 @@ import type { Sync } from '../sync/types';
 
 const NO_LINKS: PlanLinks = { code: null, crew_secret: null, followers: [] };
 const SYNC_WAIT_MS = 15_000;
+const FOLLOWERS_REFRESH_MS = 5_000;
 
 /** The links that the signed-in runner has handed out. */
 export interface ShareStore {
@@ -99,7 +100,7 @@ export function createShareStore(options: ShareStoreOptions): ShareStore {
     const known = linksAtoms.get(planId);
     if (known) return known;
     const created = atom<Loadable<PlanLinks>>({ state: 'loading' });
-    created.onMount = () => keepFresh(platform, () => refresh(planId));
+    created.onMount = () => keepFresh(platform, () => refresh(planId), FOLLOWERS_REFRESH_MS);
     linksAtoms.set(planId, created);
     return created;
   }

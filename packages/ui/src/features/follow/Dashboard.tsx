@@ -1,20 +1,21 @@
 import type { FollowedRunner } from '@pace/client/following/types';
 import type { Units } from '@pace/core/plan/types';
 import { estimatedKm } from '@pace/core/sharing/whereabouts';
+import { formatDistance } from '@pace/core/units/units';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { CourseProfile } from '../../charts/CourseProfile';
 import { Card } from '../../components/Card';
-import { Columns } from '../../components/Layout';
+import { Columns, Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useUnits } from '../../hooks/useUnits';
 import { ResultSlab } from '../results/ResultSlab';
 import { ConnectionLine } from './ConnectionLine';
-import { Outlook } from './Outlook';
+import { CrewFacts, Windows } from './Outlook';
 import { RunnerSlab } from './RunnerSlab';
 import { UnitsSwitch } from './UnitsSwitch';
 import type { WatchedRace } from './useWatchedRace';
-import { describeRace } from './wording';
 
 interface DashboardProps {
   runner: FollowedRunner;
@@ -36,12 +37,14 @@ export function Dashboard({
   children,
 }: DashboardProps): ReactElement {
   const { progress } = race;
+  const { course, status } = progress.plan;
   const units = useUnits();
+  const isWide = useIsWide();
+  const profile = <ProfileCard race={race} units={units} />;
   return (
     <Screen
       title={runner.view.runner_name}
-      subtitle={describeRace(progress)}
-      actions={<UnitsSwitch />}
+      subtitle={`${course.race_name} · ${course.distance_label}`}
       banner={
         <>
           <ConnectionLine runner={runner} now={race.now} />
@@ -54,18 +57,20 @@ export function Dashboard({
       <Columns
         first={
           <>
-            {progress.plan.status === 'completed' ? (
+            {status === 'completed' ? (
               <ResultSlab progress={progress} units={units} />
             ) : (
               <RunnerSlab race={race} units={units} />
             )}
             {children}
-            <Outlook {...race} />
-            <ProfileCard race={race} units={units} />
+            <Windows {...race} />
+            {!isWide && profile}
+            <CrewFacts {...race} />
           </>
         }
         second={
           <>
+            {isWide && profile}
             {table}
             <Text variant="small" tone="quiet" align="center">
               Clock times are the race’s own ({progress.zone.name.replace(/_/g, ' ')}).
@@ -89,11 +94,14 @@ function ProfileCard({ race, units }: { race: WatchedRace; units: Units }): Reac
         runnerKm={runnerKm}
         testID="dashboard.profile"
       />
-      {runnerKm !== null && next && (
+      <Row justify="space-between">
         <Text variant="small" tone="quiet">
-          The runner’s place is estimated from the last check-in, not by GPS.
+          {runnerKm !== null && next
+            ? 'Placed by the last check-in and the forecast, not by GPS.'
+            : `${formatDistance(plan.course.distance_km, units)} in all`}
         </Text>
-      )}
+        <UnitsSwitch />
+      </Row>
     </Card>
   );
 }

@@ -16,9 +16,8 @@ import { Text } from '../../components/Text';
 import { useClient } from '../../hooks/useClient';
 import { space } from '../../theme/tokens';
 import { deltaTone } from '../race/wording';
-import { PhaseBadge } from './PhaseBadge';
 import { useWatchedRace } from './useWatchedRace';
-import { describeRace, describeStaleness } from './wording';
+import { describePhase, describeStaleness } from './wording';
 
 const ABSENCES = {
   loading: 'Loading…',
@@ -36,7 +35,7 @@ interface FollowCardProps {
 export function FollowCard({ follow, onOpen, onRemove }: FollowCardProps): ReactElement {
   const { pressed: pressedStyle } = useRowStyles();
   return (
-    <Card flush>
+    <Card flush style={styles.fill}>
       <Pressable
         role="button"
         onPress={() => onOpen()}
@@ -75,59 +74,62 @@ function Absence({
   follow: Follow;
   state: keyof typeof ABSENCES;
 }): ReactElement {
-  const name = follow.kind === 'crew' ? 'Crew link' : formatShareCode(follow.token);
-  return <Title name={name} detail={ABSENCES[state]} />;
-}
-
-function Title({ name, detail }: { name: string; detail: string }): ReactElement {
   return (
     <View style={styles.title}>
-      <Text variant="figure" testID="following.row.name">
-        {name}
+      <Text variant="heading">
+        {follow.kind === 'crew' ? 'Crew link' : formatShareCode(follow.token)}
       </Text>
       <Text variant="small" tone="quiet">
-        {detail}
+        {ABSENCES[state]}
       </Text>
     </View>
   );
 }
 
+/** Four lines, so that six runners fit a phone's screen. */
 function Summary({ runner, isCrew }: { runner: FollowedRunner; isCrew: boolean }): ReactElement {
-  const race = useWatchedRace(runner);
-  const { progress, now } = race;
-  const [{ last }, { next }] = [progress, race.outlook];
+  const {
+    progress,
+    outlook: { next },
+    now,
+  } = useWatchedRace(runner);
+  const { plan, last } = progress;
   const staleness = describeStaleness(runner, now);
   return (
     <>
-      <Title name={runner.view.runner_name} detail={describeRace(progress)} />
-      <Row wrap>
-        <PhaseBadge race={race} testID="following.row.phase" />
-        {isCrew && <Badge icon="crew" label="Crew link" />}
-        {staleness && <Badge tone="caution" icon="offline" label={staleness} />}
-        {last && last.deltaMin !== null && (
-          <Text variant="strong" tone={deltaTone(last.deltaMin)} testID="following.row.delta">
-            {formatDelta(last.deltaMin)}
+      <View style={styles.title}>
+        <Row wrap style={styles.tight}>
+          <Text variant="heading" testID="following.row.name">
+            {runner.view.runner_name}
           </Text>
-        )}
-      </Row>
-      <Row gap="md" align="flex-start">
-        {last && (
-          <Place
-            label="Last seen"
-            name={last.station.name}
-            time={formatPlanClock(last.arrival.at, progress)}
-            testID="following.row.last"
-          />
-        )}
-        {next && (
-          <Place
-            label={hasWindowPassed(next, now) ? 'Next · no word yet' : 'Next, likely'}
-            name={next.row.station.name}
-            time={formatWindow(next, progress)}
-            testID="following.row.next"
-          />
-        )}
-      </Row>
+          {last && last.deltaMin !== null && (
+            <Text variant="strong" tone={deltaTone(last.deltaMin)} testID="following.row.delta">
+              {formatDelta(last.deltaMin)}
+            </Text>
+          )}
+          {isCrew && <Badge icon="crew" label="Crew" />}
+          {staleness && <Badge tone="caution" icon="offline" label={staleness} />}
+        </Row>
+        <Text variant="small" tone="quiet" numberOfLines={1}>
+          {describePhase(progress, now)} · {plan.course.race_name}
+        </Text>
+      </View>
+      {last && (
+        <Place
+          label="Last"
+          name={last.station.name}
+          time={formatPlanClock(last.arrival.at, progress)}
+          testID="following.row.last"
+        />
+      )}
+      {next && (
+        <Place
+          label={hasWindowPassed(next, now) ? 'Due' : 'Next'}
+          name={next.row.station.name}
+          time={formatWindow(next, progress)}
+          testID="following.row.next"
+        />
+      )}
     </>
   );
 }
@@ -139,20 +141,28 @@ function Place({
   testID,
 }: Record<'label' | 'name' | 'time' | 'testID', string>): ReactElement {
   return (
-    <Stack gap="none" grow>
-      <Text variant="label" tone="quiet">
+    <Row align="baseline">
+      <Text variant="label" tone="quiet" style={styles.label}>
         {label}
       </Text>
-      <Text variant="strong" testID={testID}>
-        {name}
+      <Stack grow>
+        <Text variant="strong" testID={testID}>
+          {name}
+        </Text>
+      </Stack>
+      <Text variant="small" align="right" style={styles.time}>
+        {time}
       </Text>
-      <Text>{time}</Text>
-    </Stack>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { padding: space.lg, paddingTop: space.md, gap: space.sm },
+  fill: { flexGrow: 1 },
+  body: { flexGrow: 1, paddingHorizontal: space.md, paddingVertical: space.sm, gap: 2 },
   title: { paddingRight: space.xxl },
-  corner: { position: 'absolute', top: space.xs, right: space.xs },
+  tight: { rowGap: 0 },
+  label: { minWidth: space.xxl, flexShrink: 0 },
+  time: { maxWidth: '45%' },
+  corner: { position: 'absolute', top: 0, right: 0 },
 });

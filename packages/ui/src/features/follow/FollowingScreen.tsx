@@ -86,7 +86,7 @@ export default function FollowingScreen({ navigation }: ScreenProps<'Following'>
   );
 }
 
-const HALF_GAP = space.md / 2;
+const HALF_GAP = space.sm / 2;
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP },

@@ -18,14 +18,28 @@ interface Fact {
   text: string;
 }
 
-/** What lies beyond the next station, and a calm word when its window has passed. */
-export function Outlook({ progress, outlook, now }: WatchedRace): ReactElement | null {
+/** The windows beyond the next station, and a calm word when its own has passed. */
+export function Windows({ progress, outlook, now }: WatchedRace): ReactElement {
+  const { next } = outlook;
+  const nextCrew = crewStop(progress, outlook, now);
+  return (
+    <>
+      {next && hasWindowPassed(next, now) && (
+        <Notice
+          message={`No check-in from ${next.row.station.name} yet, and its window has passed. The usual cause is no signal: times arrive when the runner’s phone finds some.`}
+          testID="dashboard.overdue"
+        />
+      )}
+      <ForecastCard progress={progress} outlook={{ ...outlook, nextCrew }} />
+    </>
+  );
+}
+
+export function CrewFacts({ progress, outlook, now }: WatchedRace): ReactElement | null {
   const { next, finishRecord } = outlook;
-  if (!next) return null;
-  const isOverdue = hasWindowPassed(next, now);
   const stop = crewStop(progress, outlook, now);
   // With no news the clock alone would declare a runner over a cutoff that they may have made.
-  const cutoff = isOverdue ? null : nextCutoff(progress, outlook, now);
+  const cutoff = next && !hasWindowPassed(next, now) && nextCutoff(progress, outlook, now);
 
   const facts: Fact[] = [];
   if (stop?.row.split.note) {
@@ -46,25 +60,15 @@ export function Outlook({ progress, outlook, now }: WatchedRace): ReactElement |
   if (finishRecord)
     facts.push({ topic: 'record', icon: 'finish', text: formatFinishRecord(finishRecord) });
 
+  if (facts.length === 0) return null;
   return (
-    <>
-      {isOverdue && (
-        <Notice
-          message={`No check-in from ${next.row.station.name} yet, and its window has passed. The usual cause is no signal: times arrive when the runner’s phone finds some.`}
-          testID="dashboard.overdue"
-        />
-      )}
-      <ForecastCard progress={progress} outlook={{ ...outlook, nextCrew: stop }} />
-      {facts.length > 0 && (
-        <Card>
-          {facts.map(({ topic, icon, text }) => (
-            <Row key={topic} gap="md" align="flex-start">
-              <Icon name={icon} tone="quiet" />
-              <Text testID={`dashboard.${topic}`}>{text}</Text>
-            </Row>
-          ))}
-        </Card>
-      )}
-    </>
+    <Card>
+      {facts.map(({ topic, icon, text }) => (
+        <Row key={topic} gap="md" align="flex-start">
+          <Icon name={icon} tone="quiet" />
+          <Text testID={`dashboard.${topic}`}>{text}</Text>
+        </Row>
+      ))}
+    </Card>
   );
 }

@@ -12,14 +12,18 @@ import {
 import { MIN_PER_DAY, minutesBetween } from '@pace/core/time/instant';
 import { formatDistance } from '@pace/core/units/units';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Badge } from '../../components/Badge';
 import { Rule, Slab } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Layout';
 import { Stat } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { deltaTone } from '../race/wording';
-import { PhaseBadge } from './PhaseBadge';
 import type { WatchedRace } from './useWatchedRace';
+import { describePhase } from './wording';
+
+const ROOM_FOR_LARGE_WINDOW = 375;
 
 interface RunnerSlabProps {
   race: WatchedRace;
@@ -33,7 +37,7 @@ export function RunnerSlab({ race, units }: RunnerSlabProps): ReactElement {
   return (
     <Slab>
       <Row wrap justify="space-between">
-        <PhaseBadge race={race} testID="dashboard.phase" />
+        <PhaseBadge {...race} />
         {deltaMin !== null && (
           <Text variant="heading" tone={deltaTone(deltaMin)} testID="dashboard.delta">
             {formatDelta(deltaMin)}
@@ -49,6 +53,19 @@ export function RunnerSlab({ race, units }: RunnerSlabProps): ReactElement {
         </>
       )}
     </Slab>
+  );
+}
+
+function PhaseBadge({ progress, now }: WatchedRace): ReactElement {
+  const label = describePhase(progress, now);
+  if (progress.plan.status === 'draft') return <Badge label={label} testID="dashboard.phase" />;
+  return (
+    <Badge
+      label={label}
+      tone="accent"
+      icon={progress.next ? 'live' : 'finish'}
+      testID="dashboard.phase"
+    />
   );
 }
 
@@ -88,6 +105,7 @@ function NextArrival({
   forecast,
 }: RunnerSlabProps & { forecast: Forecast }): ReactElement {
   const { station, arrivesAt } = forecast.row;
+  const variant = useWindowDimensions().width < ROOM_FOR_LARGE_WINDOW ? 'figure' : 'title';
   return (
     <Stack gap="none">
       <Stat
@@ -95,7 +113,7 @@ function NextArrival({
         value={station.name}
         testID="dashboard.next"
       />
-      <Text variant="title" tone="accent" testID="forecast.next">
+      <Text variant={variant} tone="accent" testID="forecast.next">
         Likely {formatWindow(forecast, progress)}
       </Text>
       <Text tone="quiet">Planned {formatPlanClock(arrivesAt, progress)}</Text>
@@ -107,19 +125,21 @@ function SetOff({ progress, outlook, now }: WatchedRace): ReactElement | null {
   const stop = crewStop(progress, outlook, now);
   if (!stop?.setOffAt) return null;
   const leftMin = minutesBetween(now, stop.setOffAt);
-  const time = formatPlanClock(stop.setOffAt, progress);
-  const countdown = leftMin < MIN_PER_DAY ? `, in ${formatDuration(leftMin)}` : '';
-  const { name } = stop.row.station;
   return (
     <>
       <Rule />
-      <Row align="flex-start">
+      <Row gap="md" align="flex-start">
         <Icon name="car" />
-        <Text variant="strong" testID="dashboard.setOff">
-          {leftMin > 0
-            ? `Set off for ${name} by ${time}${countdown}`
-            : `Be on your way to ${name}: the time to set off was ${time}`}
-        </Text>
+        <Stack gap="none" grow>
+          <Text variant="strong" testID="dashboard.setOff">
+            Set off for {stop.row.station.name} by {formatPlanClock(stop.setOffAt, progress)}
+          </Text>
+          {leftMin < MIN_PER_DAY && (
+            <Text variant="small" tone={leftMin > 0 ? 'quiet' : 'caution'}>
+              {leftMin > 0 ? `In ${formatDuration(leftMin)}` : 'You should be on your way'}
+            </Text>
+          )}
+        </Stack>
       </Row>
     </>
   );

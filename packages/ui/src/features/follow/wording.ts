@@ -6,10 +6,6 @@ import { MIN_PER_DAY, minutesBetween } from '@pace/core/time/instant';
 import type { Instant } from '@pace/core/time/types';
 import { localDateAt, localTimeAt } from '@pace/core/time/zone';
 
-export function describeRace({ plan: { course } }: RaceProgress): string {
-  return `${course.race_name} · ${course.distance_label}`;
-}
-
 /** `Starts in 2 h`, `Live · 9:41 elapsed`, `Finished in 26:12` */
 export function describePhase(progress: RaceProgress, now: Instant): string {
   const { plan, last, next } = progress;

@@ -1,6 +1,7 @@
 import type { Plan } from '@pace/core/plan/types';
 import { formatShareCode } from '@pace/core/sharing/links';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card, Slab } from '../../components/Card';
 import { Stack } from '../../components/Layout';
 import { Heading, Text } from '../../components/Text';
@@ -21,14 +22,7 @@ export function FollowLink({ plan, code }: { plan: Plan; code: string | null }):
               <Text variant="label" tone="quiet">
                 Follow code
               </Text>
-              <Text
-                variant="hero"
-                selectable
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                style={{ fontSize: 44 }}
-                testID="share.code"
-              >
+              <Text variant="hero" selectable style={styles.code} testID="share.code">
                 {formatShareCode(link.token)}
               </Text>
             </Stack>
@@ -56,3 +50,6 @@ export function FollowLink({ plan, code }: { plan: Plan; code: string | null }):
     </>
   );
 }
+
+// The widest codes must fit the narrowest phone.
+const styles = StyleSheet.create({ code: { fontSize: 42 } });
