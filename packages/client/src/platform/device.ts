@@ -1,3 +1,5 @@
+import type { Paper } from '@pace/core/export/types';
+
 export type Unsubscribe = () => void;
 
 export interface Clock {
@@ -39,8 +41,6 @@ export interface Socket {
 }
 
 export type OpenSocket = (url: string, events: SocketEvents) => Socket;
-
-export type Paper = 'a4' | 'letter';
 
 /** The share sheet; on the website, a copied link, a download or the print dialog. */
 export interface Sharing {

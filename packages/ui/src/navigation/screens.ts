@@ -75,9 +75,17 @@ export const accountScreens: ScreenDefinition[] = [
     'Unsent changes',
     () => import('../features/sync/UnsentChangesScreen'),
   ),
+  defineScreen(
+    'Export',
+    'plan/:planId/export',
+    'Export',
+    () => import('../features/export/ExportScreen'),
+  ),
 ];
 
 export const publicScreens: ScreenDefinition[] = [
+  // First, since the navigator falls back on the first screen when a session ends.
+  defineScreen('SignIn', 'sign-in', 'Sign in', () => import('../features/auth/SignInScreen')),
   defineScreen(
     'Following',
     'following',
@@ -96,7 +104,6 @@ export const publicScreens: ScreenDefinition[] = [
     'Crew dashboard',
     () => import('../features/follow/CrewDashboardScreen'),
   ),
-  defineScreen('SignIn', 'sign-in', 'Sign in', () => import('../features/auth/SignInScreen')),
   defineScreen('SignUp', 'sign-up', 'Sign up', () => import('../features/auth/SignUpScreen')),
   defineScreen(
     'EnterCode',

@@ -18,19 +18,30 @@ interface ArrivedBarProps extends RaceProps {
   row: RaceRow | null;
   /** Takes the place of Arrived when there is no station left. */
   atFinish?: ReactNode;
+  /** `false` for a crew that is waiting somewhere else. */
+  offersLeft?: boolean;
+  /** More small buttons. */
+  children?: ReactNode;
 }
 
 const UNDO_CHECK_MS = 2000;
 
 /** The footer of a live race: Arrived at the very bottom, so that it never moves. */
-export function ArrivedBar({ progress, controls, row, atFinish }: ArrivedBarProps): ReactElement {
+export function ArrivedBar({
+  progress,
+  controls,
+  row,
+  atFinish,
+  offersLeft = true,
+  children,
+}: ArrivedBarProps): ReactElement {
   const { last, next } = progress;
   const { tap, ticked, failed } = useTap(controls);
   const [typingFor, setTypingFor] = useState<RaceRow | null>(null);
   useNowMs(UNDO_CHECK_MS);
   const undoable = undoableCheckIn(progress, controls.recorder, controls.now());
   const undo = useAction(() => last && undoable && controls.change(removeRecord(last, undoable)));
-  const leavable = next && last && !last.departure ? last.station : null;
+  const leavable = offersLeft && next && last && !last.departure ? last.station : null;
 
   function mainButton(): ReactNode {
     if (ticked) {
@@ -77,6 +88,7 @@ export function ArrivedBar({ progress, controls, row, atFinish }: ArrivedBarProp
             testID="live.enterTime"
           />
         )}
+        {children}
       </Row>
       {mainButton()}
       {typingFor && (
