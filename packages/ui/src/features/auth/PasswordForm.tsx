@@ -1,6 +1,7 @@
 import { passwordChangeSchema } from '@pace/core/account/schemas';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { Stack } from '../../components/Layout';
 import { ErrorNotice } from '../../components/Notice';
 import { useClient } from '../../hooks/useClient';
 import { NewPasswordField, PasswordField } from './fields';
@@ -20,7 +21,7 @@ export function PasswordForm({ hasPassword, onSaved }: PasswordFormProps): React
   );
   const current = form.field('current_password');
   return (
-    <>
+    <Stack role="form" gap="lg">
       {/* Another device may have set one that this one has not heard of yet. */}
       {(hasPassword || current.error !== undefined || current.value !== '') && (
         <PasswordField
@@ -37,6 +38,6 @@ export function PasswordForm({ hasPassword, onSaved }: PasswordFormProps): React
       />
       <ErrorNotice error={form.error} testID="password.error" />
       <Button kind="primary" label="Save password" {...save} testID="password.save" />
-    </>
+    </Stack>
   );
 }

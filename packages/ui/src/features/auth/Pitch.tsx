@@ -47,13 +47,13 @@ export function WidePitch(): ReactElement {
           ))}
         </Stack>
       </Stack>
-      <Ridge height={240} />
+      <Ridge height={290} />
     </Slab>
   );
 }
 
 const styles = StyleSheet.create({
   slab: { padding: 0, overflow: 'hidden', justifyContent: 'space-between' },
-  compactWords: { padding: space.lg, paddingBottom: 0 },
+  compactWords: { padding: space.lg, paddingBottom: space.sm },
   wideWords: { padding: space.xxl + space.lg, paddingBottom: space.lg, maxWidth: 640 },
 });

@@ -1,6 +1,7 @@
 import { emailSchema, resetSchema } from '@pace/core/account/schemas';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { Stack } from '../../components/Layout';
 import { ErrorNotice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -40,7 +41,7 @@ function ChoosePassword({ email, code }: { email: string; code: string }): React
   });
   const lead = code ? 'Choose a password for' : 'If it has an account, we sent a code to';
   return (
-    <>
+    <Stack role="form" gap="lg">
       <CodeSentNote lead={lead} email={email} />
       <CodeField {...form.field('code')} testID="reset.code" />
       <NewPasswordField
@@ -51,7 +52,7 @@ function ChoosePassword({ email, code }: { email: string; code: string }): React
       <ErrorNotice error={form.error} testID="reset.error" />
       <Button kind="primary" label="Save and sign in" {...save} testID="reset.save" />
       <SendAgain send={() => platform.auth.sendResetLink(email)} />
-    </>
+    </Stack>
   );
 }
 

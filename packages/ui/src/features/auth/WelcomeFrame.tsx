@@ -40,7 +40,7 @@ export function WelcomeFrame({
         >
           {isWide ? <WidePitch /> : <CompactPitch />}
           <View style={isWide && styles.formSide}>
-            <Stack style={styles.form}>
+            <Stack role="form" style={styles.form}>
               <Row wrap justify="space-between">
                 <Heading level={1} variant={isWide ? 'title' : 'figure'}>
                   {title}

@@ -1,6 +1,5 @@
 import type { Profile } from '@pace/core/account/types';
 import { useState, type ReactElement } from 'react';
-import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { ConfirmEmailDialog, NameDialog, PasswordDialog } from './ProfileDialogs';
@@ -22,9 +21,8 @@ export function AccountCard({ profile }: { profile: Profile }): ReactElement {
       {profile.email_confirmed ? (
         <ListRow
           icon="mail"
-          title="E-mail"
+          title="Confirmed e-mail"
           detail={profile.email}
-          trailing={<Badge tone="good" label="Confirmed" />}
           testID="settings.email"
         />
       ) : (
