@@ -1,23 +1,17 @@
-import { describeStanding } from '@pace/core/plan/describe';
 import { applyTypedSegments, hasSameSplits } from '@pace/core/plan/forms';
-import { plannedFinishMin } from '@pace/core/plan/splits';
-import { formatPlanClock, type PlanTable } from '@pace/core/plan/table';
 import type { Plan, PlanContent } from '@pace/core/plan/types';
 import { raceProgress } from '@pace/core/race/progress';
-import { formatDuration, formatElapsed } from '@pace/core/time/format';
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Slab } from '../../components/Card';
 import { Row, Stack } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
-import { Stat } from '../../components/Stat';
 import { EmptyState } from '../../components/States';
-import { Text } from '../../components/Text';
 import { WithPlan } from '../../components/WithPlan';
 import { useClient } from '../../hooks/useClient';
+import { useIsWide } from '../../hooks/useIsWide';
 import type { ScreenProps } from '../../navigation/routes';
-import { space } from '../../theme/tokens';
+import { NewFinish } from './edit/NewFinish';
 import { RescaleDialog } from './edit/RescaleDialog';
 import { SaveBar } from './edit/SaveBar';
 import { SegmentsTable } from './edit/SegmentsTable';
@@ -60,6 +54,7 @@ export default function EditSplitsScreen({ route }: ScreenProps<'EditSplits'>): 
 
 function EditSplits({ plan }: { plan: Plan }): ReactElement {
   const { usage } = useClient();
+  const isWide = useIsWide();
   const { base, form, update } = useDraft(plan, formOf);
   const editPlan = useEditPlan(base);
   const [isRescaling, setIsRescaling] = useState(false);
@@ -73,12 +68,21 @@ function EditSplits({ plan }: { plan: Plan }): ReactElement {
   const progress = raceProgress({ ...plan, splits: content.splits });
   const { last } = progress;
   const mistyped = progress.rows.find((row) => failures.has(row.index));
+  const newFinish = <NewFinish saved={base} edited={progress} />;
+  const segments = (
+    <SegmentsTable
+      progress={progress}
+      texts={form.texts}
+      failures={failures}
+      onType={typeSegment}
+    />
+  );
   return (
     <Screen
-      narrow
+      scroll={!isWide}
       title={TITLE}
       subtitle={plan.name}
-      banner={<NewFinish saved={base} edited={progress.plan} table={progress} />}
+      banner={!isWide && newFinish}
       footer={
         <SaveBar
           hasChanges={
@@ -98,16 +102,16 @@ function EditSplits({ plan }: { plan: Plan }): ReactElement {
       }
       testID="edit.screen"
     >
-      <Text variant="small" tone="quiet">
-        {last ? `The plan up to ${last.station.name} is behind you and stays as it is. ` : ''}
-        Type 45 for 45 minutes, or 145 for 1:45. Later arrivals follow.
-      </Text>
-      <SegmentsTable
-        progress={progress}
-        texts={form.texts}
-        failures={failures}
-        onType={typeSegment}
-      />
+      {isWide ? (
+        <Row grow gap="xl" align="stretch">
+          <View style={styles.beside}>{newFinish}</View>
+          <Stack grow>
+            <ScrollView keyboardShouldPersistTaps="handled">{segments}</ScrollView>
+          </Stack>
+        </Row>
+      ) : (
+        segments
+      )}
       {isRescaling && (
         <RescaleDialog
           content={content}
@@ -120,40 +124,4 @@ function EditSplits({ plan }: { plan: Plan }): ReactElement {
   );
 }
 
-interface NewFinishProps {
-  saved: Plan;
-  edited: Plan;
-  table: PlanTable;
-}
-
-function NewFinish({ saved, edited, table }: NewFinishProps): ReactElement {
-  const { finishMin, finishAt } = table.summary;
-  const shiftMin = finishMin - plannedFinishMin(saved);
-  return (
-    <Slab style={styles.slab}>
-      <Row gap="lg">
-        <Stat
-          variant="title"
-          label="Finish"
-          value={formatElapsed(finishMin)}
-          testID="edit.finish"
-        />
-        <Stack gap="none" align="flex-end" style={styles.change}>
-          <Text variant="strong" align="right" testID="edit.shift">
-            {shiftMin === 0
-              ? 'As saved'
-              : `${formatDuration(shiftMin)} ${shiftMin > 0 ? 'slower' : 'faster'}`}
-          </Text>
-          <Text variant="small" tone="quiet" align="right">
-            At {formatPlanClock(finishAt, table)} · {describeStanding(edited)}
-          </Text>
-        </Stack>
-      </Row>
-    </Slab>
-  );
-}
-
-const styles = StyleSheet.create({
-  slab: { marginBottom: space.sm, paddingVertical: space.sm },
-  change: { flex: 3 },
-});
+const styles = StyleSheet.create({ beside: { width: '40%' } });

@@ -2,7 +2,7 @@ import { describeMissedCutoffs, headlampCalls } from '@pace/core/plan/describe';
 import type { PlanTable } from '@pace/core/plan/table';
 import type { Plan } from '@pace/core/plan/types';
 import { raceProgress } from '@pace/core/race/progress';
-import { formatCount, formatDistance } from '@pace/core/units/units';
+import { formatCount } from '@pace/core/units/units';
 import { useMemo, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { Columns } from '../../components/Layout';
@@ -12,7 +12,6 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { WithPlan } from '../../components/WithPlan';
 import { useIsWide } from '../../hooks/useIsWide';
-import { useUnits } from '../../hooks/useUnits';
 import type { ScreenProps } from '../../navigation/routes';
 import { SyncBanner } from '../sync/SyncBanner';
 import { MainAction, PlanActions } from './detail/PlanActions';
@@ -30,14 +29,12 @@ export default function PlanDetailScreen({ route }: ScreenProps<'PlanDetail'>): 
 
 function PlanDetail({ plan }: { plan: Plan }): ReactElement {
   const isWide = useIsWide();
-  const units = useUnits();
   const progress = useMemo(() => raceProgress(plan), [plan]);
   const missedCutoffs = describeMissedCutoffs(progress.rows);
-  const { race_name, distance_label, distance_km } = plan.course;
   return (
     <Screen
       title={plan.name}
-      subtitle={`${race_name} · ${distance_label} · ${formatDistance(distance_km, units)}`}
+      subtitle={plan.course.race_name}
       actions={
         <>
           {isWide && <MainAction plan={plan} />}
@@ -85,7 +82,8 @@ function PlanBackground({ plan, table }: { plan: Plan; table: PlanTable }): Reac
     `Clock times are local to the race (${table.zone.name.replaceAll('_', ' ')}).`,
     plan.splits.some((split) => split.estimated) &&
       'An estimated station had too few finishers timed, so it is placed by distance and climb.',
-    plan.course.gain_m === null && 'The climb on this course is unknown.',
+    plan.course.stations.some((station) => station.seg_gain_m === null) &&
+      'A dash stands for a climb that is unknown.',
     plan.status === 'completed' && 'The race is over, so its planned splits are locked.',
   ];
   return (

@@ -3,6 +3,7 @@ import { planTable } from '@pace/core/plan/table';
 import type { Plan } from '@pace/core/plan/types';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { Columns } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { NotReady } from '../../components/States';
 import { WithPlan } from '../../components/WithPlan';
@@ -61,7 +62,6 @@ function StationEditor({ plan, stationId, onMove }: StationEditorProps): ReactEl
   ];
   return (
     <Screen
-      narrow
       title={row.station.name}
       subtitle={`Station ${row.station.seq} of ${table.rows.length} · ${plan.name}`}
       footer={
@@ -83,14 +83,19 @@ function StationEditor({ plan, stationId, onMove }: StationEditorProps): ReactEl
       }
       testID="station.screen"
     >
-      <StationAnswer course={plan.course} row={row} table={table} />
-      <StationFields
-        key={stationId}
-        plan={plan}
-        station={row.station}
-        form={form}
-        onChange={(changed) =>
-          update((all) => all.map((each, at) => (at === index ? changed : each)))
+      <Columns
+        firstShare={0.5}
+        first={<StationAnswer course={plan.course} row={row} table={table} />}
+        second={
+          <StationFields
+            key={stationId}
+            plan={plan}
+            station={row.station}
+            form={form}
+            onChange={(changed) =>
+              update((all) => all.map((each, at) => (at === index ? changed : each)))
+            }
+          />
         }
       />
     </Screen>

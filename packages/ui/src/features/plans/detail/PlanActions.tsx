@@ -1,5 +1,6 @@
 import type { Plan } from '@pace/core/plan/types';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -14,6 +15,9 @@ const ONWARD = {
     testID: 'plan.openResult',
   },
 } as const;
+
+/** On a narrower phone the three buttons fit one line only without their icons. */
+const ICONS_FROM = 350;
 
 const ACTIONS = [
   { screen: 'EditSplits', icon: 'edit', label: 'Edit', testID: 'plan.edit' },
@@ -51,6 +55,7 @@ export function MainAction({ plan }: { plan: Plan }): ReactElement {
 
 export function PlanActions({ plan }: { plan: Plan }): ReactElement {
   const navigation = useAppNavigation();
+  const hasIcons = useWindowDimensions().width >= ICONS_FROM;
   return (
     <Row wrap>
       {ACTIONS.map(({ screen, ...button }) => {
@@ -61,6 +66,7 @@ export function PlanActions({ plan }: { plan: Plan }): ReactElement {
             key={screen}
             {...button}
             {...(isLocked && { icon: 'lock', label: 'Locked', disabled: true })}
+            {...(!hasIcons && { icon: undefined })}
             onPress={() => navigation.navigate(screen, { planId: plan.id })}
           />
         );

@@ -1,10 +1,11 @@
 import { formatPercentile } from '@pace/core/pacing/percentiles';
 import { describeStanding } from '@pace/core/plan/describe';
 import { summarizePlan } from '@pace/core/plan/summary';
-import { formatCutoffMargin, formatPlanClock, tightestCutoff } from '@pace/core/plan/table';
+import { formatPlanClock } from '@pace/core/plan/table';
 import type { RaceProgress } from '@pace/core/race/progress';
 import { formatDate, formatElapsed } from '@pace/core/time/format';
 import { localDateAt, localTimeAt } from '@pace/core/time/zone';
+import { formatDistance } from '@pace/core/units/units';
 import type { ReactElement } from 'react';
 import { CourseProfile } from '../../../charts/CourseProfile';
 import { Rule, Slab } from '../../../components/Card';
@@ -14,17 +15,19 @@ import { Text } from '../../../components/Text';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { useUnits } from '../../../hooks/useUnits';
 import { StatusBadge } from '../StatusBadge';
+import { TightestCutoff } from '../TightestCutoff';
 
 export function PlanAnswer({ progress }: { progress: RaceProgress }): ReactElement {
   const units = useUnits();
   const isWide = useIsWide();
   const { plan, summary, startAt, zone } = progress;
+  const { distance_label, distance_km } = plan.course;
   return (
     <Slab>
       <Row align="flex-start">
         <Stat
           variant="hero"
-          label="Planned finish"
+          label={`Planned finish · ${distance_label} (${formatDistance(distance_km, units)})`}
           value={formatElapsed(summary.finishMin)}
           detail={`At ${formatPlanClock(summary.finishAt, progress)} · ${describeStanding(plan)}`}
           testID="plan.finish"
@@ -47,7 +50,7 @@ export function PlanAnswer({ progress }: { progress: RaceProgress }): ReactEleme
         {plan.status === 'completed' ? (
           <Result progress={progress} />
         ) : (
-          <TightestCutoff progress={progress} />
+          <TightestCutoff rows={progress.rows} />
         )}
       </StatRow>
       <CourseProfile
@@ -59,20 +62,6 @@ export function PlanAnswer({ progress }: { progress: RaceProgress }): ReactEleme
         testID="plan.profile"
       />
     </Slab>
-  );
-}
-
-function TightestCutoff({ progress }: { progress: RaceProgress }): ReactElement {
-  const tightest = tightestCutoff(progress.rows);
-  if (!tightest) return <Stat label="Cutoffs" value="Unknown" detail="Check with the race" />;
-  return (
-    <Stat
-      label="Tightest cutoff"
-      value={formatCutoffMargin(tightest.marginMin)}
-      tone={tightest.marginMin < 0 ? 'danger' : 'text'}
-      detail={tightest.station.name}
-      testID="plan.tightestCutoff"
-    />
   );
 }
 

@@ -1,9 +1,9 @@
+import { newId } from '@pace/client/ids';
 import { findListing, INACTIVE_RACE_MESSAGE } from '@pace/core/catalog/browse';
 import { duplicateContent } from '@pace/core/plan/create';
 import type { Plan } from '@pace/core/plan/types';
 import { useAtomValue } from 'jotai';
 import { useState, type ReactElement } from 'react';
-import { v4 as uuid } from 'uuid';
 import { IconButton } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { ListRow } from '../../../components/ListRow';
@@ -34,7 +34,7 @@ export function PlanMenu({ plan }: { plan: Plan }): ReactElement {
       {opened === 'delete' && (
         <DeletePlanDialog
           plan={plan}
-          onDeleted={() => navigation.popTo('MyPlans')}
+          onDeleted={() => navigation.popTo('MyPlans', undefined, { merge: true })}
           onClose={close}
         />
       )}
@@ -49,7 +49,7 @@ function Menu({ plan, open }: { plan: Plan; open(opened: Opened): void }): React
   const duplicate = useAction(async () => {
     const listing = index.state === 'ready' ? findListing(index.value, plan.course.slug) : null;
     if (listing?.race.active === false) throw new Error(INACTIVE_RACE_MESSAGE);
-    const planId = uuid();
+    const planId = newId();
     const content = duplicateContent(plan);
     await plans.change(planId, { type: 'plan.create', course: plan.course, content });
     open(null);

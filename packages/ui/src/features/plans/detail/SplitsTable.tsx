@@ -2,18 +2,21 @@ import type { CourseSunEvent } from '@pace/core/plan/darkness';
 import { isOverCutoff } from '@pace/core/plan/describe';
 import { formatPlanClock, type PlanTable } from '@pace/core/plan/table';
 import { Fragment, memo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
 import { Table, TableRow } from '../../../components/Table';
 import { Text } from '../../../components/Text';
-import { useIsWide } from '../../../hooks/useIsWide';
 import { useUnits } from '../../../hooks/useUnits';
 import { useAppNavigation } from '../../../navigation/routes';
 import { makeStyles } from '../../../theme/theme';
 import { space } from '../../../theme/tokens';
 import { stationRemarks } from './stationRemarks';
 import { phoneLayout, stationFigures, summaryFigures, wideLayout } from './splitsLayouts';
+
+/** The window width at which all eight columns fit beside the chart. */
+const FULL_TABLE_FROM = 1160;
 
 interface SplitsTableProps {
   planId: string;
@@ -24,12 +27,18 @@ export const SplitsTable = memo(function SplitsTable({
   planId,
   table,
 }: SplitsTableProps): ReactElement {
+  const styles = useStyles();
   const navigation = useAppNavigation();
   const units = useUnits();
-  const isWide = useIsWide();
-  const { columns, cells } = isWide ? wideLayout : phoneLayout;
+  const isFull = useWindowDimensions().width >= FULL_TABLE_FROM;
+  const { columns, cells } = isFull ? wideLayout : phoneLayout;
   return (
     <Card flush>
+      <Text variant="small" tone="quiet" style={styles.hint}>
+        {isFull
+          ? 'Choose a station to add notes, crew and a planned stop.'
+          : 'Tap a station for its cutoff, crew and notes.'}
+      </Text>
       <Table label="Planned splits" columns={columns} testID="plan.table">
         {table.rows.map((row) => {
           const { id: stationId, name, seq } = row.station;
@@ -43,7 +52,7 @@ export const SplitsTable = memo(function SplitsTable({
               <TableRow
                 columns={columns}
                 cells={cells(stationFigures(row, table, units))}
-                below={stationRemarks(row, table, isWide)}
+                below={stationRemarks(row, table, isFull)}
                 wash={isOverCutoff(row) ? 'danger' : undefined}
                 action={{
                   label: `Details and notes for ${name}`,
@@ -86,6 +95,7 @@ function SunRow({ event, table }: { event: CourseSunEvent; table: PlanTable }): 
 }
 
 const useStyles = makeStyles((colors) => ({
+  hint: { paddingHorizontal: space.lg, paddingTop: space.md },
   sun: {
     paddingHorizontal: space.lg,
     paddingVertical: 6,

@@ -4,7 +4,7 @@ import {
   type PlanRow,
   type PlanTable,
 } from '@pace/core/plan/table';
-import type { Units } from '@pace/core/plan/types';
+import type { PlanSplit, Units } from '@pace/core/plan/types';
 import { formatElapsed } from '@pace/core/time/format';
 import { formatDistance, formatHeight, formatPace, NO_FIGURE } from '@pace/core/units/units';
 import type { ReactElement, ReactNode } from 'react';
@@ -12,11 +12,16 @@ import { StyleSheet, View } from 'react-native';
 import type { TableColumn } from '../../../components/Table';
 import { Text, type TextProps } from '../../../components/Text';
 import { space } from '../../../theme/tokens';
+import { MarkIcons, MarkWords } from '../StationMarks';
 
 type FigureName = 'name' | 'distance' | 'gain' | 'clock' | 'elapsed' | 'segment' | 'pace';
 
 /** One line of the table, as the props of its texts, before it is laid out for a screen's width. */
-type Figures = Record<FigureName, TextProps> & { cutoff?: TextProps; margin?: TextProps };
+interface Figures extends Record<FigureName, TextProps> {
+  cutoff?: TextProps;
+  margin?: TextProps;
+  split?: PlanSplit;
+}
 
 interface SplitsLayout {
   columns: TableColumn[];
@@ -27,6 +32,7 @@ export function stationFigures(row: PlanRow, table: PlanTable, units: Units): Fi
   const { station, cutoff } = row;
   const figure = figureMaker(`plan.row.${station.seq}`);
   return {
+    split: row.split,
     name: figure('name', station.name),
     distance: figure('distance', formatDistance(station.cum_km, units)),
     gain: figure('gain', formatGain(station.seg_gain_m, units)),
@@ -65,9 +71,12 @@ export const phoneLayout: SplitsLayout = {
     { title: 'Arrival', flex: 1.12, align: 'right' },
     { title: 'Segment', flex: 0.98, align: 'right' },
   ],
-  cells: ({ name, distance, gain, clock, elapsed, segment, pace }) => [
+  cells: ({ name, distance, gain, clock, elapsed, segment, pace, split }) => [
     <>
-      <Text variant="strong" {...name} />
+      <View style={styles.pair}>
+        <Text variant="strong" {...name} />
+        {split && <MarkIcons split={split} />}
+      </View>
       <View style={styles.pair}>
         <Quiet {...distance} />
         <Quiet {...gain} />
@@ -95,8 +104,11 @@ export const wideLayout: SplitsLayout = {
     { title: 'Pace', flex: 1.1, align: 'right' },
     { title: 'Cutoff', flex: 2, align: 'right' },
   ],
-  cells: ({ name, distance, gain, clock, elapsed, segment, pace, cutoff, margin }) => [
-    <Text variant="strong" {...name} />,
+  cells: ({ name, distance, gain, clock, elapsed, segment, pace, cutoff, margin, split }) => [
+    <>
+      <Text variant="strong" {...name} />
+      {split && <MarkWords split={split} />}
+    </>,
     <Text {...distance} />,
     <Text tone="quiet" {...gain} />,
     <Text variant="strong" align="right" {...clock} />,

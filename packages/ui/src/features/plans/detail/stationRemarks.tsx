@@ -10,7 +10,6 @@ import type { ComponentProps, ReactElement } from 'react';
 import { Badge } from '../../../components/Badge';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
-import { STATION_MARKS } from '../StationMarks';
 
 /** What goes under a station's figures, if anything. A phone leaves the long parts a tap away. */
 export function stationRemarks(
@@ -26,14 +25,12 @@ export function stationRemarks(
   if (leavesAfterCutoff(row)) {
     badges.push({ label: 'Stop runs past cutoff', icon: 'alert', tone: 'caution' });
   }
-  badges.push(...STATION_MARKS.filter(({ field }) => split[field]));
   if (isFull && leaveBy !== null) {
     badges.push({ label: `Leave by ${formatPlanClock(leaveBy, table)}`, icon: 'leave' });
   }
   if (isFull && split.drive_min !== null) {
     badges.push({ label: `${formatDuration(split.drive_min)} drive`, icon: 'car' });
   }
-  if (!isFull && split.note !== '') badges.push({ label: 'Note', icon: 'note' });
   if (split.estimated) badges.push({ label: 'Estimated', tone: 'caution' });
   if (split.edited) badges.push({ label: 'Edited', icon: 'edit' });
   if (split.carried_min > 0) {

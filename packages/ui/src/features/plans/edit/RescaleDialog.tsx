@@ -24,7 +24,7 @@ export function RescaleDialog({
   onClose,
 }: RescaleDialogProps): ReactElement {
   const { plan, last, summary } = progress;
-  const [text, setText] = useState(formatElapsed(summary.finishMin));
+  const [text, setText] = useState('');
   const [submitted, setSubmitted] = useState(false);
   const target = parseTarget(text);
   const reached = last ? { index: last.index, elapsedMin: last.arrival.elapsedMin } : undefined;
@@ -48,6 +48,7 @@ export function RescaleDialog({
         large
         autoFocus
         label="New finish time"
+        placeholder={formatElapsed(summary.finishMin)}
         value={text}
         onChangeText={setText}
         onSubmitEditing={submit}

@@ -5,6 +5,7 @@ import { Row } from '../../../components/Layout';
 import { ErrorNotice } from '../../../components/Notice';
 import { UnsavedGuard } from '../../../fields/UnsavedGuard';
 import { useAction } from '../../../hooks/useAction';
+import { useIsWide } from '../../../hooks/useIsWide';
 import { useGoBack } from '../../../navigation/useGoBack';
 
 interface SaveBarProps {
@@ -25,6 +26,7 @@ export function SaveBar({
   children,
   testID,
 }: SaveBarProps): ReactElement {
+  const isWide = useIsWide();
   const [isSaved, setIsSaved] = useState(false);
   const [refusedFor, setRefusedFor] = useState<string | null>(null);
   const save = useAction(async () => {
@@ -48,7 +50,7 @@ export function SaveBar({
       />
       <Row wrap>
         {children}
-        <View style={styles.save}>
+        <View style={isWide ? styles.wideSave : styles.save}>
           <Button kind="primary" label="Save" busy={save.busy} onPress={save.run} testID={testID} />
         </View>
       </Row>
@@ -57,4 +59,7 @@ export function SaveBar({
   );
 }
 
-const styles = StyleSheet.create({ save: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  save: { flexGrow: 1 },
+  wideSave: { minWidth: 200, marginLeft: 'auto' },
+});

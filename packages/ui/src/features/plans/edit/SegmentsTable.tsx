@@ -5,6 +5,7 @@ import type { ParseFailure } from '@pace/core/time/parsed';
 import { formatDistance, formatPace } from '@pace/core/units/units';
 import { memo, useState, type ReactElement } from 'react';
 import { Card } from '../../../components/Card';
+import { Stack } from '../../../components/Layout';
 import { Table, TableRow, type TableColumn } from '../../../components/Table';
 import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
@@ -36,28 +37,34 @@ export function SegmentsTable({
   // A segment that was being typed when its check-in synced stays in sight, so it can be mended.
   const rows = progress.rows.filter(({ index }) => index > reachedIndex || texts.has(index));
   return (
-    <Card flush>
-      <Table label="Segments" columns={COLUMNS}>
-        {rows.map(({ index, station, cutoff, ...row }) => (
-          <SegmentRow
-            key={station.id}
-            index={index}
-            name={station.name}
-            detail={`${formatDistance(row.segmentKm, units)} at ${formatPace(row.paceMinPerKm, units)}`}
-            segment={formatElapsed(row.segmentMin)}
-            typed={texts.get(index)}
-            clock={formatPlanClock(row.arrivesAt, progress)}
-            elapsed={formatElapsed(row.elapsedMin)}
-            overCutoff={
-              cutoff && cutoff.marginMin < 0 ? formatCutoffMargin(cutoff.marginMin) : null
-            }
-            failure={failures.get(index)}
-            onType={onType}
-            testID={`edit.row.${station.seq}`}
-          />
-        ))}
-      </Table>
-    </Card>
+    <Stack gap="sm">
+      <Text variant="small" tone="quiet">
+        {progress.last && `The plan up to ${progress.last.station.name} stays as it is. `}
+        Type 45 for 45 minutes, or 145 for 1:45.
+      </Text>
+      <Card flush>
+        <Table label="Segments" columns={COLUMNS}>
+          {rows.map(({ index, station, cutoff, ...row }) => (
+            <SegmentRow
+              key={station.id}
+              index={index}
+              name={station.name}
+              detail={`${formatDistance(row.segmentKm, units)} at ${formatPace(row.paceMinPerKm, units)}`}
+              segment={formatElapsed(row.segmentMin)}
+              typed={texts.get(index)}
+              clock={formatPlanClock(row.arrivesAt, progress)}
+              elapsed={formatElapsed(row.elapsedMin)}
+              overCutoff={
+                cutoff && cutoff.marginMin < 0 ? formatCutoffMargin(cutoff.marginMin) : null
+              }
+              failure={failures.get(index)}
+              onType={onType}
+              testID={`edit.row.${station.seq}`}
+            />
+          ))}
+        </Table>
+      </Card>
+    </Stack>
   );
 }
 

@@ -13,6 +13,7 @@ import { CourseProfile } from '../../../charts/CourseProfile';
 import { Rule, Slab } from '../../../components/Card';
 import { Stat, StatRow } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
+import { useIsWide } from '../../../hooks/useIsWide';
 import { useUnits } from '../../../hooks/useUnits';
 
 interface StationAnswerProps {
@@ -23,6 +24,7 @@ interface StationAnswerProps {
 
 export function StationAnswer({ course, row, table }: StationAnswerProps): ReactElement {
   const units = useUnits();
+  const isWide = useIsWide();
   const { station, split, cutoff, leaveBy } = row;
   const from = table.rows[row.index - 1]?.station.name ?? 'the start';
   const climb =
@@ -61,7 +63,7 @@ export function StationAnswer({ course, row, table }: StationAnswerProps): React
         units={units}
         nights={table.darkness?.nights}
         runnerKm={station.cum_km}
-        height={110}
+        height={isWide ? 240 : 110}
       />
       <Text variant="small" tone="quiet">
         {`${formatDistance(row.segmentKm, units)} from ${from} (${climb}), in ${formatDuration(row.segmentMin - split.carried_min)} at ${formatPace(row.paceMinPerKm, units)}.`}
