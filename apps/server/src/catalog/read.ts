@@ -2,6 +2,7 @@ import type {
   CatalogIndex,
   Course,
   CourseData,
+  CourseSummary,
   FinisherRows,
   Station,
 } from '@pace/core/catalog/types';
@@ -45,12 +46,14 @@ export function readIndex(db: Database): Promise<CatalogIndex> {
       .selectFrom('races')
       .select(['id', 'name', 'year', 'location_region', startTime('races'), 'timezone', 'active'])
       .execute();
+    const coursesByRace = new Map(races.map(({ id }): [string, CourseSummary[]] => [id, []]));
+    for (const course of courses) coursesByRace.get(course.race_id)?.push(course);
     return {
       races: races
         .sort((a, b) => a.name.localeCompare(b.name, 'en'))
         .map((race) => ({
           ...race,
-          courses: courses.filter(({ race_id }) => race_id === race.id),
+          courses: coursesByRace.get(race.id) ?? [],
         })),
     };
   });

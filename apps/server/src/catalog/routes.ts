@@ -9,6 +9,7 @@ import type { ServerContext } from '../context';
 import { ApiError } from '../http/errors';
 import { parseInput } from '../http/input';
 import { createCourseCache } from './courseCache';
+import { createCourseSender } from './courseSender';
 import { readIndex } from './read';
 import { seedCatalog } from './seed';
 
@@ -43,6 +44,7 @@ export async function catalogRoutes(
 ): Promise<void> {
   if (bundledCatalog) await seedCatalog(db, bundledCatalog);
   const cachedCourse = createCourseCache(db);
+  const sendCourse = createCourseSender();
 
   // Asked on every request, so that an import or a console edit takes effect at once.
   const findCurrent = (column: 'courses.id' | 'slug', value: string) =>
@@ -55,9 +57,10 @@ export async function catalogRoutes(
 
   app.get('/catalog', () => readIndex(db));
 
-  app.get('/catalog/courses/:slug', async ({ params }) =>
-    cachedCourse(await findCurrent('slug', parseInput(slugSchema, params).slug)),
-  );
+  app.get('/catalog/courses/:slug', async ({ params }, reply) => {
+    const current = await findCurrent('slug', parseInput(slugSchema, params).slug);
+    return sendCourse(reply, await cachedCourse(current));
+  });
 
   app.get('/catalog/courses/:slug/history', async ({ params }) =>
     db
@@ -67,7 +70,8 @@ export async function catalogRoutes(
       .executeTakeFirstOrThrow(noSuchCourse),
   );
 
-  app.post('/plans/generate', async ({ body }) => {
+  // The reply is a packet or two, and compressing it would take as long as making it.
+  app.post('/plans/generate', { compress: false }, async ({ body }) => {
     const { course_id, ...target } = parseInput(generateSchema, body);
     const current = await findCurrent('courses.id', course_id);
     if (!current.active) throw new ApiError(409, 'race_inactive', INACTIVE_RACE_MESSAGE);

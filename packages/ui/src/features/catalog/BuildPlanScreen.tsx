@@ -25,6 +25,7 @@ function Planner({ data }: { data: CourseData }): ReactElement {
   const units = useUnits();
   // The long table follows a keystroke without holding up the figures above it.
   const tabledPlan = useDeferredValue(form.plan);
+  const slab = <TargetSlab course={course} plan={form.plan} />;
   const generate = (
     <>
       <ErrorNotice error={form.generate.error} testID="build.error" />
@@ -41,22 +42,23 @@ function Planner({ data }: { data: CourseData }): ReactElement {
   return (
     <Screen
       title={course.race_name}
-      subtitle={`${course.distance_label} · ${formatDistance(course.distance_km, units)}`}
+      subtitle={`${course.distance_label} (${formatDistance(course.distance_km, units)})`}
       footer={!isWide && generate}
       testID="build.screen"
     >
       <Columns
-        firstShare={0.5}
+        firstShare={0.45}
         first={
           <>
-            <TargetSlab course={course} plan={form.plan} />
+            {!isWide && slab}
             <PlanFields course={course} form={form} />
             {isWide && generate}
+            <CourseCard course={course} />
           </>
         }
         second={
           <>
-            <CourseCard course={course} />
+            {isWide && slab}
             <SplitsPreview stations={course.stations} plan={tabledPlan} />
           </>
         }

@@ -2,6 +2,7 @@ import type { Course } from '@pace/core/catalog/types';
 import { formatElapsed } from '@pace/core/time/format';
 import { formatCount, formatDistance, formatHeight } from '@pace/core/units/units';
 import { memo } from 'react';
+import { CourseProfile } from '../../charts/CourseProfile';
 import { Card } from '../../components/Card';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
@@ -33,6 +34,7 @@ export const CourseCard = memo(function CourseCard({ course }: { course: Course 
           value={cutoff_minutes === null ? 'unknown' : formatElapsed(cutoff_minutes)}
         />
       </StatRow>
+      <CourseProfile course={course} units={units} height={130} />
       <Text variant="small" tone="quiet" testID="build.credit">
         Routes and cutoffs change, so check your race’s guide. {describeSource(course)}
       </Text>
