@@ -12,10 +12,6 @@ export interface Device {
   read(testId: string): Promise<string>;
   waitFor(testId: string): Promise<void>;
   waitUntilGone(testId: string): Promise<void>;
-  /** Waits for an element whose whole text is this. */
-  waitForText(text: string): Promise<void>;
-  /** Taps the first element whose whole text is this. */
-  tapText(text: string): Promise<void>;
 
   /** Airplane mode: open sockets break too. */
   setConnected(isConnected: boolean): Promise<void>;
