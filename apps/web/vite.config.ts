@@ -1,7 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
-import { installable } from './build/installable';
-import { precompress } from './build/precompress';
+import { installable } from './build/installable.ts';
+import { precompress } from './build/precompress.ts';
 
 /** React Native libraries keep their browser code in `.web` files. */
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];

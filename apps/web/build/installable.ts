@@ -1,7 +1,7 @@
 import type { Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 // By path, because Vite compiles only the relative imports of its own configuration.
-import { API_PREFIXES } from '../../../packages/core/src/http/paths';
+import { API_PREFIXES } from '../../../packages/core/src/http/paths.ts';
 
 /** Opened in a tab, these are the server's to answer. The app's own requests always are. */
 const SERVER_PATHS = new RegExp(`^/(${API_PREFIXES.join('|')})([/?]|$)`);

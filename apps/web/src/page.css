@@ -50,7 +50,8 @@ noscript,
   color: var(--ground);
 }
 
-:focus-visible {
+/* A text field's box draws a ring of its own. */
+:focus-visible:not(input, textarea) {
   outline: 2px solid var(--accent);
   outline-offset: 2px;
 }
