@@ -1,4 +1,4 @@
-import { readableHistory } from './historyFormat';
+import { stationHistory } from './historyFormat';
 import type { CourseHistory, FinishCounts, FinishRecord } from './types';
 
 const BAND_RATIO = 1.03;
@@ -24,7 +24,7 @@ export function finishRecordAt(
   stationId: string,
   elapsedMin: number,
 ): FinishRecord | null {
-  const counts = readableHistory(history).stations[stationId]?.record;
+  const counts = stationHistory(history, stationId)?.record;
   if (!counts) return null;
   const band = latenessBand(elapsedMin);
   const records = NEIGHBOUR_COUNTS.map((count) => countAround(counts, band, count));

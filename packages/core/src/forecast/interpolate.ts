@@ -11,7 +11,34 @@ export function interpolate(xs: readonly number[], ys: readonly number[], x: num
   return ys[right - 1]! + share * (ys[right]! - ys[right - 1]!);
 }
 
-/** Like `interpolate`, but in proportion beyond the ends: twice as slow here is twice as slow there. */
-export function interpolateTime(xs: readonly number[], ys: readonly number[], x: number): number {
-  return (interpolate(xs, ys, x) * x) / clamp(x, xs[0]!, xs[xs.length - 1]!);
+/**
+ * Gives every station a time, in proportion to the rising `guideMin` between the known times and
+ * after the last of them. A time that does not rise counts as unknown.
+ */
+export function fillTimes(
+  timesMin: readonly (number | null)[],
+  guideMin: readonly number[],
+): number[] {
+  const [knownGuideMin, knownMin] = [[0], [0]];
+  timesMin.forEach((timeMin, index) => {
+    if (timeMin === null || timeMin <= knownMin[knownMin.length - 1]!) return;
+    knownGuideMin.push(guideMin[index]!);
+    knownMin.push(timeMin);
+  });
+  const lastGuideMin = knownGuideMin[knownMin.length - 1]!;
+  const lastRatio = lastGuideMin > 0 ? knownMin[knownMin.length - 1]! / lastGuideMin : 1;
+  return timesMin.map((_, index) => {
+    const atMin = guideMin[index]!;
+    return atMin > lastGuideMin ? atMin * lastRatio : interpolate(knownGuideMin, knownMin, atMin);
+  });
+}
+
+/** The time from the station before, or from the start. */
+export function legMin(elapsedMin: readonly number[], index: number): number {
+  return elapsedMin[index]! - (index > 0 ? elapsedMin[index - 1]! : 0);
+}
+
+/** -1 if there is none. */
+export function lastKnownIndex(values: readonly unknown[]): number {
+  return values.map((value) => value !== null).lastIndexOf(true);
 }

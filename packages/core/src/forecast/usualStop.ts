@@ -1,4 +1,4 @@
-import { readableHistory } from './historyFormat';
+import { stationHistory } from './historyFormat';
 import { interpolate } from './interpolate';
 import type { CourseHistory } from './types';
 
@@ -8,7 +8,7 @@ export function usualStopMin(
   stationId: string,
   finishMin: number,
 ): number | null {
-  const { levels_min, stations } = readableHistory(history);
-  const stopsMin = stations[stationId]?.stop_min;
-  return stopsMin ? Math.round(interpolate(levels_min, stopsMin, finishMin)) : null;
+  const stopsMin = stationHistory(history, stationId)?.stop_min;
+  if (!history || !stopsMin) return null;
+  return Math.round(interpolate(history.levels_min, stopsMin, finishMin));
 }

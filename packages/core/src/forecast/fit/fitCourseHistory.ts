@@ -1,40 +1,50 @@
-import { median, quantile } from 'simple-statistics';
 import type { Station, YearResults } from '../../catalog/types';
-import { HISTORY_FORMAT } from '../historyFormat';
-import type { CourseHistory, StationHistory } from '../types';
+import { toFinisherRows } from '../../pacing/finisherRows';
+import { generatePlan } from '../../pacing/generate';
+import { finishPercentileTable } from '../../pacing/percentiles';
+import { MIN_REFERENCE_FINISHERS } from '../../pacing/reference';
+import { emptyHistory, HISTORY_FORMAT } from '../historyFormat';
+import type { CourseHistory } from '../types';
 import { countFinishes } from './finishCounts';
+import { fitReferenceSpread } from './referenceSpread';
+import { finishersToFit, fitStationModel } from './stationModel';
+import { fitUsualStops } from './usualStops';
 
-const LEVELS = [0.02, 0.1, 0.3, 0.5, 0.7, 0.9, 0.98];
+const MEDIAN = 50;
 
-/** `years` must hold believable times only. */
-export function fitCourseHistory(
-  stations: readonly Pick<Station, 'id'>[],
-  years: readonly YearResults[],
-): CourseHistory {
-  const finishers = years.flatMap(({ runners }) => runners).filter((r) => r.finish_min !== null);
-  if (finishers.length === 0) return { format: HISTORY_FORMAT, levels_min: [], stations: {} };
-  const levelsOf = (timesMin: number[]): number[] => quantile(timesMin, LEVELS).map(Math.round);
-  const levelsMin = levelsOf(finishers.map((runner) => runner.finish_min!));
-  const fitStation = (index: number): StationHistory => {
-    const timesMin = finishers.flatMap((r) => [...r.arrival_min, r.finish_min][index] ?? []);
-    const stopped = finishers.filter((r) => r.arrival_min[index] && r.departure_min[index]);
-    const stopNear = (levelMin: number): number =>
-      median(
-        stopped
-          .sort((a, b) => Math.abs(a.finish_min! - levelMin) - Math.abs(b.finish_min! - levelMin))
-          .slice(0, 50)
-          .map((r) => Math.round(r.departure_min[index]! - r.arrival_min[index]!)),
-      );
-    const record = countFinishes(years, index);
-    return {
-      ...(timesMin.length >= 10 && { typical_min: levelsOf(timesMin) }),
-      ...(stopped.length >= 10 && { stop_min: levelsMin.map(stopNear) }),
-      ...(record && { record }),
-    };
-  };
+/** Closer together at the ends, where finish times lie far apart. */
+const LEVEL_PERCENTILES = [0, 2, 6, 13, 23, 36, MEDIAN, 64, 78, 90, 97, 100];
+
+/** `years` must hold believable times only. With too few finishers the history is empty. */
+export function fitCourseHistory(stations: Station[], years: YearResults[]): CourseHistory {
+  const { rows } = toFinisherRows(years);
+  if (rows.finish_min.length < MIN_REFERENCE_FINISHERS) return emptyHistory();
+
+  const course = { stations, finish_percentiles_min: finishPercentileTable(years) };
+  const plans = LEVEL_PERCENTILES.map((value) =>
+    generatePlan(course, rows, { mode: 'percentile', value }),
+  );
+  const levelsMin = plans.map(({ target_finish_min }) => Math.round(target_finish_min));
+  const typicalMin = plans[LEVEL_PERCENTILES.indexOf(MEDIAN)]!.splits.map((split) =>
+    Math.round(split.planned_elapsed_min),
+  );
+  const finishers = finishersToFit(years, typicalMin);
+
   return {
     format: HISTORY_FORMAT,
     levels_min: levelsMin,
-    stations: Object.fromEntries(stations.map(({ id }, index) => [id, fitStation(index)])),
+    stations: stations.map(({ id }, index) => {
+      const model = fitStationModel(index, finishers, typicalMin);
+      const stopsMin = fitUsualStops(years, levelsMin, index);
+      const record = countFinishes(years, index);
+      return {
+        id,
+        typical_min: typicalMin[index]!,
+        spread: fitReferenceSpread(rows, plans, index),
+        ...(model && { model }),
+        ...(stopsMin && { stop_min: stopsMin }),
+        ...(record && { record }),
+      };
+    }),
   };
 }

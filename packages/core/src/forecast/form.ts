@@ -1,0 +1,65 @@
+import { THOUSANDTH } from './historyFormat';
+import { clamp, interpolate, legMin } from './interpolate';
+
+/** The shares of the field, fastest first, at which the curve over a runner's place may bend. */
+export const PLACE_KNOTS = [0.01, 0.1, 0.3, 0.5, 0.7, 0.9, 0.99];
+const KNOT_NUMBERS = PLACE_KNOTS.map((_, index) => index);
+
+const RECENT_LEGS = [0, 1, 2, 3, 4];
+
+/** A leg counts as at most this much off the runner's pace, so that a nap or a bad tap weighs little. */
+const LEG_LIMIT = 0.15;
+
+/** What a stored 1 stands for, feature by feature. Leg features are small, so they need fewer digits. */
+export const WEIGHT_UNITS = [
+  ...PLACE_KNOTS.map(() => THOUSANDTH),
+  ...RECENT_LEGS.map(() => 0.01),
+  0.01,
+];
+
+/** How a runner is going on reaching a station. */
+export interface Form {
+  /** Elapsed time over the typical finisher's. */
+  slowness: number;
+  /** From 0 at the front of the field to 1 at the back. */
+  place: number;
+  /** The share of each place knot, the recent legs (latest first), and the latest leg by place. */
+  features: number[];
+  /** From 0 when the recent legs were all at the runner's overall pace, to 1. */
+  unevenness: number;
+  /** How far outside the knots the runner is, as a log ratio. */
+  beyondField: number;
+}
+
+/** The fit and the forecast both see a runner through this. It reads no time after `index`. */
+export function formAt(
+  index: number,
+  elapsedMin: readonly number[],
+  typicalMin: readonly number[],
+  knotsMin: readonly number[],
+): Form {
+  const arrivalMin = elapsedMin[index]!;
+  const slowness = arrivalMin / typicalMin[index]!;
+  const atKnot = interpolate(knotsMin, KNOT_NUMBERS, arrivalMin);
+  const place = atKnot / (KNOT_NUMBERS.length - 1);
+  const legs = RECENT_LEGS.map((back) => {
+    if (back > index) return 0;
+    const legSlowness = legMin(elapsedMin, index - back) / legMin(typicalMin, index - back);
+    return LEG_LIMIT * Math.tanh(Math.log(legSlowness / slowness) / LEG_LIMIT);
+  });
+  const knotShares = KNOT_NUMBERS.map((knot) => Math.max(0, 1 - Math.abs(knot - atKnot)));
+  const offPace = legs.reduce((total, leg) => total + Math.abs(leg), 0);
+  const nearestKnownMin = clamp(arrivalMin, knotsMin[0]!, knotsMin[knotsMin.length - 1]!);
+  return {
+    slowness,
+    place,
+    features: knotShares.concat(legs, legs[0]! * (2 * place - 1)),
+    unevenness: offPace / LEG_LIMIT / Math.min(legs.length, index + 1),
+    beyondField: Math.abs(Math.log(arrivalMin / nearestKnownMin)),
+  };
+}
+
+/** An uneven runner is harder to predict, and so is one unlike anybody in the results. */
+export function uncertainty({ unevenness, beyondField }: Form): number {
+  return (1 + unevenness * unevenness) * Math.min(2, 1 + 3 * beyondField);
+}
