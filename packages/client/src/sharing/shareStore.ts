@@ -1,4 +1,3 @@
-import { linkUrl } from '@pace/core/sharing/links';
 import type { LinkKind, PlanLinks } from '@pace/core/sharing/types';
 import { atom, type Atom, type createStore, type PrimitiveAtom } from 'jotai/vanilla';
 import type { Api } from '../http/api';
@@ -21,12 +20,10 @@ export interface ShareStore {
   /** Like `revoke`, it needs a connection, and rejects with a message for the user. */
   create(planId: string, kind: LinkKind): Promise<void>;
   revoke(planId: string, kind: LinkKind): Promise<void>;
-  /** With no request to the server. `null` unless the plan is known to be shared. */
-  cachedFollowUrl(planId: string): Promise<string | null>;
 }
 
 interface ShareStoreOptions {
-  platform: Pick<Platform, 'clock' | 'network' | 'serverUrl'>;
+  platform: Pick<Platform, 'clock' | 'network'>;
   store: ReturnType<typeof createStore>;
   db: Promise<AccountDatabase>;
   api: Api;
@@ -125,9 +122,5 @@ export function createShareStore(options: ShareStoreOptions): ShareStore {
       }
     },
     revoke: (planId, kind) => change('DELETE', planId, kind),
-    async cachedFollowUrl(planId) {
-      const code = (await readCached(planId))?.code;
-      return code ? linkUrl(platform.serverUrl, { kind: 'follow', token: code }) : null;
-    },
   };
 }

@@ -63,3 +63,11 @@ export function crewArrivalRow(
     ownLastCheckIn(progress, recorder) === null;
   return isJustIn ? last : (crewStop(progress, outlook, now)?.row ?? null);
 }
+
+/** Whether the crew could have seen the runner leave the last station reached. */
+export function isCrewAtLastStation(progress: RaceProgress, recorder: Recorder): boolean {
+  const { last, rows } = progress;
+  return (
+    last !== null && (crewRows(rows).includes(last) || ownLastCheckIn(progress, recorder) !== null)
+  );
+}

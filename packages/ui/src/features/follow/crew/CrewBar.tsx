@@ -1,6 +1,6 @@
 import { crewRows, formatWindow } from '@pace/core/race/outlook';
 import type { RaceRow } from '@pace/core/race/progress';
-import { crewArrivalRow } from '@pace/core/sharing/whereabouts';
+import { crewArrivalRow, isCrewAtLastStation } from '@pace/core/sharing/whereabouts';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { RadioList } from '../../../components/Choices';
@@ -35,24 +35,26 @@ export function CrewBar({ race, controls, onStart }: CrewBarProps): ReactElement
   const row = crewArrivalRow(progress, outlook, { recorder: controls.recorder, pickedIndex, now });
   return (
     <>
-      {row && (
-        <Button
-          kind="quiet"
-          label="At another station?"
-          onPress={() => setIsPicking(true)}
-          testID="crew.pickStation"
-        />
-      )}
       <ArrivedBar
         progress={progress}
         controls={controls}
         row={row}
+        offersLeft={isCrewAtLastStation(progress, controls.recorder)}
         atFinish={
           <Text tone="quiet" align="center">
             The finish is recorded. The runner saves the result.
           </Text>
         }
-      />
+      >
+        {row && (
+          <Button
+            grow
+            label="Other station"
+            onPress={() => setIsPicking(true)}
+            testID="crew.pickStation"
+          />
+        )}
+      </ArrivedBar>
       {isPicking && row && (
         <StationPicker
           race={race}
