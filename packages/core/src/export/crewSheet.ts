@@ -14,7 +14,6 @@ export function crewSheet(progress: RaceProgress, { units, history }: PrintOptio
   function arrival(row: RaceRow): Content {
     const forecast = forecasts.find((each) => each.row === row);
     const lines = [
-      `planned ${formatPlanClock(row.arrivesAt, progress)}`,
       row.split.stop_min !== null && `${formatDuration(row.split.stop_min)} stop`,
       forecast?.setOffAt && `set off by ${formatPlanClock(forecast.setOffAt, progress)}`,
     ];
@@ -29,6 +28,7 @@ export function crewSheet(progress: RaceProgress, { units, history }: PrintOptio
     [
       { title: 'Station', style: 'text name', cell: (row) => markedName(row, progress) },
       { title: units, cell: ({ station }) => distanceFigure(station.cum_km, units) },
+      { title: 'Planned', cell: (row) => formatPlanClock(row.arrivesAt, progress) },
       { title: 'Likely arrival', cell: arrival },
       cutoffColumn(progress),
       { title: 'Notes', style: 'text notes', cell: ({ split }) => split.note },

@@ -4,7 +4,7 @@ import type { Markup } from './markup';
 import type { Paper } from './types';
 
 /** What the rows may spend on padding, on Letter, which is the shorter paper. */
-const PADDING_BUDGET_MM = 50;
+const PADDING_BUDGET_MM = 75;
 const MOST_PADDING_MM = 2.5;
 const CREW_ROWS_MM = 190;
 const TALLEST_CREW_ROW_MM = 28;
@@ -34,6 +34,7 @@ em { display: block; font-size: 0.75em; font-weight: bold; }
 .dark { background: #e2e2e2; }
 .total td { font-weight: bold; border-top: 0.5mm solid #000; border-bottom: 0; }
 .crew td { padding-top: 0.3mm; padding-bottom: 0.3mm; height: ${crewRowMm}mm; }
+.crew table { font-size: 9pt; }
 .crew small { display: block; }
 .crew .name { width: 27%; }
 .notes { white-space: pre-line; overflow-wrap: anywhere; width: 28%; }

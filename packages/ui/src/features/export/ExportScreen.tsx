@@ -3,6 +3,7 @@ import { exportFileName } from '@pace/core/export/fileName';
 import { printablePage } from '@pace/core/export/printablePage';
 import type { Paper, PdfLayout } from '@pace/core/export/types';
 import type { Plan } from '@pace/core/plan/types';
+import { linkUrl } from '@pace/core/sharing/links';
 import { useAtomValue } from 'jotai';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
@@ -18,17 +19,19 @@ import { useAccount, useClient } from '../../hooks/useClient';
 import { useUnits } from '../../hooks/useUnits';
 import type { ScreenProps } from '../../navigation/routes';
 
-const FORMATS = [
-  { value: 'plan', label: 'PDF: full plan', detail: 'Every station in one table, on one page.' },
-  {
-    value: 'crew',
-    label: 'PDF: crew sheet',
-    detail:
-      'Crew stations with arrival windows, cutoffs, notes and room to write. Carries the follow QR code if the plan is shared.',
-  },
-  { value: 'card', label: 'PDF: pocket pace card', detail: 'To cut out and carry.' },
-  { value: 'csv', label: 'CSV', detail: 'Planned and actual times, for a spreadsheet.' },
-] as const;
+function describeFormats(isShared: boolean) {
+  const ending = isShared ? ', and the follow QR code.' : '. Share the plan to add a QR code.';
+  return [
+    { value: 'plan', label: 'PDF: full plan', detail: 'Every station in one table, on one page.' },
+    {
+      value: 'crew',
+      label: 'PDF: crew sheet',
+      detail: `Crew stations with arrival windows, cutoffs, notes, room to write${ending}`,
+    },
+    { value: 'card', label: 'PDF: pocket pace card', detail: 'To cut out and carry.' },
+    { value: 'csv', label: 'CSV', detail: 'Planned and actual times, for a spreadsheet.' },
+  ] as const;
+}
 
 const PAPERS = [
   { value: 'a4', label: 'A4' },
@@ -49,16 +52,17 @@ function Export({ plan }: { plan: Plan }): ReactElement {
   const units = useUnits();
   const [format, setFormat] = useState<PdfLayout | 'csv'>('plan');
   const [paper, setPaper] = useState<Paper>(units === 'mi' ? 'letter' : 'a4');
-  // Watching the links brings in one that another device made or revoked.
-  useAtomValue(shares.linksAtom(plan.id));
+  const loadedHistory = useAtomValue(catalog.historyAtom(plan.course.slug));
+  const links = useAtomValue(shares.linksAtom(plan.id));
+  const token = links.state === 'ready' ? links.value.code : null;
+  const followUrl = token === null ? null : linkUrl(platform.serverUrl, { kind: 'follow', token });
 
   const handOver = useAction(async () => {
     const fileName = exportFileName(plan, units, format);
     if (format === 'csv') {
       await platform.sharing.shareCsv({ fileName, text: planCsv(plan, units) });
     } else {
-      const history = await catalog.loadHistory(plan.course.slug);
-      const followUrl = await shares.cachedFollowUrl(plan.id);
+      const history = loadedHistory ?? (await catalog.loadHistory(plan.course.slug));
       const html = printablePage(plan, { layout: format, paper, units, history, followUrl });
       await platform.sharing.sharePdf({ fileName, html, paper });
     }
@@ -88,7 +92,7 @@ function Export({ plan }: { plan: Plan }): ReactElement {
       <Card title="Format">
         <RadioList
           label="Format"
-          options={FORMATS}
+          options={describeFormats(followUrl !== null)}
           value={format}
           onChange={setFormat}
           testID="export.format"

@@ -29,7 +29,7 @@ export function AtStationCard({ progress }: { progress: RaceProgress }): ReactEl
   }
   const remarks = stationRemarks(last, progress, {
     namesEveryRecorder: false,
-    hasLegColumn: false,
+    hasLegColumns: false,
   });
   return (
     <Card gap="xs">

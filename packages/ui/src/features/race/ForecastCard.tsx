@@ -45,7 +45,7 @@ export function ForecastCard({
         line(nextCrew, `Next crew station: ${nextCrew.row.station.name}`, 'forecast.crew')}
       {finish && finish !== next && line(finish, 'Finish', 'forecast.finish')}
       <Text variant="small" tone="quiet">
-        “Likely” held for 8 in 10 past finishers here; “projected”, in the table, only stretches the
+        “Likely” is an 80% window from past finishers; “projected”, in the table, only stretches the
         plan by the pace so far.
       </Text>
       {children}

@@ -60,7 +60,7 @@ export function NextStationSlab({
   }
 
   const gainM = next.station.seg_gain_m;
-  const climb = gainM === null ? '' : ` · ${formatHeight(gainM, units)} up`;
+  const climb = gainM ? ` · ${formatHeight(gainM, units)} up` : '';
   return (
     <Slab>
       <Stack gap="none">

@@ -27,13 +27,17 @@ interface RaceTableProps {
 export const RaceTable = memo(function RaceTable(props: RaceTableProps): ReactElement {
   const { progress, units, namesEveryRecorder = false, onPressRow } = props;
   const hasStarted = progress.plan.status !== 'draft';
-  const hasLegColumn = useIsWide() && hasStarted;
+  const hasLegColumns = useIsWide() && hasStarted;
   const columns: TableColumn[] = [
-    { title: 'Station', flex: 1.25 },
+    { title: 'Station', flex: hasLegColumns ? 1.6 : 1.25 },
     { title: 'Planned', flex: 0.9, align: 'right' },
   ];
   if (hasStarted) columns.push({ title: 'Actual', flex: 1.1, align: 'right' });
-  if (hasLegColumn) columns.push({ title: 'Segment', flex: 1.1, align: 'right' });
+  if (hasLegColumns)
+    columns.push(
+      { title: 'Elapsed', flex: 0.55, align: 'right' },
+      { title: 'Segment', flex: 1.1, align: 'right' },
+    );
 
   return (
     <Card flush>
@@ -41,7 +45,7 @@ export const RaceTable = memo(function RaceTable(props: RaceTableProps): ReactEl
         {progress.rows.map((row) => {
           const { station } = row;
           const testID = `race.row.${station.seq}`;
-          const remarks = stationRemarks(row, progress, { namesEveryRecorder, hasLegColumn });
+          const remarks = stationRemarks(row, progress, { namesEveryRecorder, hasLegColumns });
           return (
             <TableRow
               key={station.id}
@@ -61,6 +65,7 @@ export const RaceTable = memo(function RaceTable(props: RaceTableProps): ReactEl
                   testID={`${testID}.planned`}
                 />,
                 <Cell {...actualCell(row, progress)} testID={`${testID}.actual`} />,
+                row.arrival ? formatElapsed(row.arrival.elapsedMin) : '',
                 <Cell {...legCell(row, units)} testID={`${testID}.segment`} />,
               ]}
               below={
@@ -135,7 +140,7 @@ function actualCell(row: RaceRow, progress: RaceProgress): CellContent {
 }
 
 function legCell({ leg }: RaceRow, units: Units): CellContent {
-  if (!leg) return { main: NO_FIGURE, tone: 'quiet' };
+  if (!leg) return { main: '' };
   return {
     main: `${formatElapsed(leg.actualMin)} · ${formatPace(leg.paceMinPerKm, units)}`,
     sub: formatSwing(leg.deltaMin),

@@ -14,7 +14,7 @@ export interface Remark {
 
 interface RemarkOptions {
   namesEveryRecorder: boolean;
-  hasLegColumn: boolean;
+  hasLegColumns: boolean;
 }
 
 type Part = string | false | null | undefined;
@@ -42,16 +42,20 @@ export function stationRemarks(
 function whatHappened(
   { arrival, departure, leg }: RaceRow,
   progress: RaceProgress,
-  { namesEveryRecorder, hasLegColumn }: RemarkOptions,
+  { namesEveryRecorder, hasLegColumns }: RemarkOptions,
 ): Part[] {
-  const by = ({ record }: Passage): string =>
-    namesEveryRecorder || record.recorded_by.role === 'crew'
-      ? `, recorded by ${recorderName(record.recorded_by)}`
-      : '';
+  const by = (passage: Passage | null): Part =>
+    passage &&
+    (namesEveryRecorder || passage.record.recorded_by.role === 'crew') &&
+    `recorded by ${recorderName(passage.record.recorded_by)}`;
   return [
-    arrival && `elapsed ${formatElapsed(arrival.elapsedMin)}${by(arrival)}`,
-    departure && `left ${formatPlanClock(departure.at, progress)}${by(departure)}`,
-    leg && !hasLegColumn && `segment ${formatElapsed(leg.actualMin)}, ${formatSwing(leg.deltaMin)}`,
+    arrival && !hasLegColumns && `elapsed ${formatElapsed(arrival.elapsedMin)}`,
+    by(arrival),
+    departure && `left ${formatPlanClock(departure.at, progress)}`,
+    by(departure) !== by(arrival) && by(departure),
+    leg &&
+      !hasLegColumns &&
+      `segment ${formatElapsed(leg.actualMin)}, ${formatSwing(leg.deltaMin)}`,
     leg?.passesSkipped && `measured from ${leg.fromName}`,
     arrival && arrival.rivals.length > 0 && `${arrival.rivals.length + 1} times recorded`,
   ];

@@ -1,0 +1,71 @@
+import { expect, test } from './support/fixtures';
+import { runRace, savePlan } from './support/plans';
+
+const MINUTE_MS = 60_000;
+
+test('a missed tap is moved, a stray one undone, and a skipped station filled in', async ({
+  runner,
+  user,
+  page,
+}) => {
+  const plan = await savePlan(user);
+  const [, second, third, fourth] = plan.splits.map((split) => split.planned_elapsed_min);
+  await runRace(user, plan, {
+    stationCount: 2,
+    paceRatio: 1,
+    minutesSinceLast: fourth - second + 10,
+  });
+  await page.goto('/');
+  await expect(runner.find('live.next')).toHaveText('Duncan Canyon');
+
+  await runner.find('live.arrived').dblclick({ delay: 100 });
+  await expect(runner.find('hint.move')).toHaveText('Move to Robinson Flat');
+  await runner.tap('hint.move');
+  await expect(runner.find('race.row.3.actual')).toHaveText('Skipped');
+  await expect(runner.find('race.row.4.run')).toContainText('measured from Red Star Ridge');
+  await runner.tap('live.left');
+  await expect(runner.find('race.row.4.run')).toContainText('left');
+
+  await runner.passTime(3 * MINUTE_MS);
+  await runner.waitUntilGone('live.undo');
+  await runner.tap('live.arrived');
+  await expect(runner.find('live.next')).toHaveText('Dusty Corners');
+  await runner.tap('live.undo');
+  await expect(runner.find('live.next')).toHaveText("Miller's Defeat");
+
+  const plannedClock = await runner.read('race.row.3.planned');
+  await runner.tap('race.row.3.open');
+  await runner.type('moment.time', '25:61');
+  await expect(runner.find('moment.time.error')).toHaveText('Type a time from 00:00 to 23:59.');
+  await expect(runner.find('moment.time')).toHaveValue('25:61');
+  await runner.type('moment.time', plannedClock.replace(/\D/g, ''));
+  await runner.tap('moment.save');
+  await expect(runner.find('race.row.3.actual')).toHaveText(plannedClock);
+  await expect(runner.find('race.row.3.run')).toContainText(`Elapsed ${Math.floor(third / 60)}:`);
+});
+
+test('a DNF can be reopened, and a live race returned to draft', async ({ runner, user, page }) => {
+  const plan = await runRace(user, await savePlan(user), { stationCount: 4 });
+  await page.goto(`/plan/${plan.id}/live`);
+  await runner.tap('live.menu');
+  await runner.tap('live.menu.dnf');
+  await runner.tap('confirm.yes');
+  await expect(runner.find('result.time')).toHaveText('DNF at Robinson Flat');
+  await expect(runner.find('result.percentile')).toHaveCount(0);
+
+  await runner.tap('race.row.4.open');
+  await runner.tap('times.arrival.clear');
+  await runner.tap('confirm.yes');
+  await expect(runner.find('result.time')).toHaveText('DNF at Duncan Canyon');
+
+  await runner.tap('result.menu');
+  await runner.tap('result.menu.reopen');
+  await runner.tap('confirm.yes');
+  await expect(runner.find('live.next')).toHaveText('Robinson Flat');
+
+  await runner.tap('live.menu');
+  await runner.tap('live.menu.draft');
+  await expect(runner.find('confirm.message')).toContainText('3 recorded times');
+  await runner.tap('confirm.yes');
+  await expect(page).toHaveURL(`/plan/${plan.id}`);
+});
