@@ -1,10 +1,10 @@
-import { median } from 'simple-statistics';
+import { median, quantile } from 'simple-statistics';
 import type { HeaderHints } from './columns';
 import type { TimeBasis } from './courseFacts';
-import type { Entry } from './entries';
+import type { Entry } from './entry';
 import { InputError } from './inputError';
 import { sinceStartS, type RaceClock } from './raceClock';
-import { DAY_S, formatSeconds, legS, withinDay } from './seconds';
+import { DAY_S, formatSeconds, LONGEST_SLIP_S, withinDay } from './seconds';
 import type { Stamp } from './timeCell';
 
 export interface Evidence extends HeaderHints {
@@ -13,6 +13,11 @@ export interface Evidence extends HeaderHints {
   /** By slot: the distance from the start, with the climb counted in. */
   effortKm: number[];
   clock: RaceClock | null;
+}
+
+interface Opening {
+  fits: boolean;
+  isPossible: boolean;
 }
 
 interface Split {
@@ -28,6 +33,9 @@ const BELIEVABLE_OPENING = { least: 0.4, most: 1.5 };
 /** The same for the last leg's pace, over the pace until then. */
 const BELIEVABLE_ENDING = { least: 0.5, most: 2.2 };
 
+/** Seconds a kilometre of effort. An uneven first leg passes if only elapsed is in this range. */
+const BELIEVABLE_PACE = { least: 120, most: 1200 };
+
 const MORE_THAN_TYPOS = 0.05;
 
 function isMedianWithin(ratios: number[], { least, most }: typeof BELIEVABLE_OPENING): boolean {
@@ -38,17 +46,51 @@ function splitsOf({ stamps }: Entry, effortKm: number[]): Split[] {
   return stamps.flatMap((stamp, slot) => (stamp ? [{ stamp, effortKm: effortKm[slot] ?? 0 }] : []));
 }
 
-function opensBelievably({ entries, effortKm }: Evidence, clock: RaceClock | null): boolean {
-  const ratios = entries.flatMap((entry) => {
+/** A time far behind the one before it has passed midnight; one just behind it is a slip. */
+function legS(fromS: number, toS: number): number {
+  return toS - fromS < -LONGEST_SLIP_S ? withinDay(toS - fromS) : toS - fromS;
+}
+
+/** The first leg, counted on `clock` or, without one, as elapsed. */
+function judgeOpening({ entries, effortKm }: Evidence, clock: RaceClock | null): Opening {
+  const paces: number[] = [];
+  const legs: { km: number; ratio: number }[] = [];
+  for (const entry of entries) {
     const [first, ...rest] = splitsOf(entry, effortKm);
-    const later =
-      first && (rest.find((split) => split.effortKm > 1.5 * first.effortKm) ?? rest.at(-1));
-    if (!first || !later || later.effortKm === first.effortKm) return [];
-    const openingS = clock ? sinceStartS(first.stamp, entry, clock) : first.stamp.seconds;
-    const nextS = withinDay(later.stamp.seconds - first.stamp.seconds) || DAY_S;
-    return [openingS / first.effortKm / (nextS / (later.effortKm - first.effortKm))];
-  });
-  return isMedianWithin(ratios, BELIEVABLE_OPENING);
+    if (!first) continue;
+    const paceS =
+      (clock ? sinceStartS(first.stamp, entry, clock) : first.stamp.seconds) / first.effortKm;
+    paces.push(paceS);
+    const later = rest.find((split) => split.effortKm > 1.5 * first.effortKm) ?? rest.at(-1);
+    const nextS = later ? legS(first.stamp.seconds, later.stamp.seconds) : 0;
+    const nextKm = later ? later.effortKm - first.effortKm : 0;
+    if (nextS > 0 && nextKm > 0) legs.push({ km: nextKm, ratio: paceS / (nextS / nextKm) });
+  }
+  const isPossible = isMedianWithin(paces, BELIEVABLE_PACE);
+  if (legs.length === 0) return { isPossible, fits: false };
+  // Only the shortest legs count, because a long one can hide a whole day.
+  const shortKm = quantile(
+    legs.map(({ km }) => km),
+    0.1,
+  );
+  const ratios = legs.filter(({ km }) => km <= shortKm).map(({ ratio }) => ratio);
+  return { isPossible, fits: isMedianWithin(ratios, BELIEVABLE_OPENING) };
+}
+
+/** A file of leg times has about as many steps back as forward. */
+function requireRisingTimes({ entries, effortKm }: Evidence): void {
+  const steps = entries.flatMap((entry) =>
+    splitsOf(entry, effortKm).flatMap(({ stamp, effortKm: km }, index, splits) => {
+      const next = splits[index + 1];
+      if (!next || next.effortKm === km) return [];
+      return [{ entry, goesBack: legS(stamp.seconds, next.stamp.seconds) < 0 }];
+    }),
+  );
+  const backward = steps.filter((step) => step.goesBack);
+  if (backward.length < 3 || backward.length < steps.length / 4) return;
+  throw new InputError(
+    `Row ${backward[0]?.entry.rowNumber}: The times don't rise along the course, here and in many other rows. They must count from the start, and stations.csv must be in this year's order.`,
+  );
 }
 
 function endsBelievably(
@@ -94,9 +136,12 @@ function refusal({ entries: [entry] }: Evidence, cause: string): InputError {
 /** Whether the stations' times are elapsed or on the clock. */
 export function decideBasis(evidence: Evidence): TimeBasis {
   const { entries, clock, isCatalogFormat } = evidence;
+  requireRisingTimes(evidence);
   if (shareOfRows(entries, ({ seconds }) => seconds > DAY_S) > MORE_THAN_TYPOS) return 'elapsed';
-  const fitsElapsed = opensBelievably(evidence, null);
-  const fitsClock = clock !== null && opensBelievably(evidence, clock);
+  const elapsed = judgeOpening(evidence, null);
+  const onClock = clock && judgeOpening(evidence, clock);
+  const fitsElapsed = elapsed.fits || (elapsed.isPossible && onClock?.isPossible === false);
+  const fitsClock = onClock?.fits ?? false;
   const looksLikeClock = shareOfRows(entries, (stamp) => stamp.looksLikeClock) > 0.5;
 
   if (fitsClock && (looksLikeClock || !fitsElapsed)) return 'clock';

@@ -2,11 +2,11 @@ import { TOTAL_HEADING, type ResultsTable } from './header';
 import { isOnlySide, type HeadingMatch, type HeadingMatcher } from './headings';
 import { InputError } from './inputError';
 import { quoteAll } from './remarks';
+import { slotOf } from './slots';
 import { holdsTime } from './timeCell';
 import { toWords } from './words';
 
-/** A row's times are kept in slots: each station's arrival, then its departure, the finish last. */
-export interface TimeColumn {
+interface TimeColumn {
   at: number;
   slot: number;
 }
@@ -22,6 +22,7 @@ export interface HeaderHints {
 export interface Columns {
   times: TimeColumn[];
   finishSlot: number;
+  finish: number;
   /** The official time, when it stands beside the time at the finish line. */
   total: number;
   start: number;
@@ -73,7 +74,7 @@ function toSplitColumns(columns: StationColumn[], table: ResultsTable): TimeColu
     if (station === undefined || others.length > 0) {
       throw fault('could be more than one station. Give every visit a column, in course order.');
     }
-    const slot = 2 * station + Number(column.isDeparture);
+    const slot = slotOf(station, column.isDeparture);
     const twin = placed.find((other) => other.slot === slot);
     if (twin) throw fault(`and "${table.headings[twin.at]}" give the same time. Remove one.`);
     placed.push({ at: column.at, slot });
@@ -125,7 +126,7 @@ export function findColumns(
       .map((pattern) => words.findIndex((text) => pattern.test(text)))
       .find((at) => at >= 0) ?? -1;
 
-  const finishSlot = 2 * (stationCount - 1);
+  const finishSlot = slotOf(stationCount - 1);
   const { splits, finishes } = setFinishApart(
     matchColumns(table.headings, match),
     stationCount - 1,
@@ -158,6 +159,7 @@ export function findColumns(
   return {
     ...details,
     hints,
+    finish,
     times: [...times, { at: finish, slot: finishSlot }],
     finishSlot,
     remarks,

@@ -5,7 +5,7 @@ import { readCourseFacts, type CourseFacts } from './courseFacts';
 import { blamingPath, InputError } from './inputError';
 import { readResultsFile } from './resultsFile';
 import { readStations } from './stations';
-import type { CourseDefinition, CourseFolder, Runner } from './types';
+import type { CourseFolder, Runner } from './types';
 
 const FACTS_FILE = 'course.json';
 const STATIONS_FILE = 'stations.csv';
@@ -36,13 +36,15 @@ export async function listCourseFolders(dir: string): Promise<string[]> {
   throw new InputError(`${dir}: Neither this folder nor one inside it has a ${FACTS_FILE}.`);
 }
 
+function about(fileName: string, remarks: string[]): string[] {
+  return remarks.map((remark) => `${fileName}: ${remark}`);
+}
+
 /** The course without its results. */
-export async function readCourseDefinition(dir: string): Promise<CourseDefinition> {
-  return {
-    slug: basename(resolve(dir)),
-    facts: await readCourseFacts(join(dir, FACTS_FILE)),
-    stations: await readStations(join(dir, STATIONS_FILE)),
-  };
+export async function readCourseDefinition(dir: string): Promise<Omit<CourseFolder, 'results'>> {
+  const facts = await readCourseFacts(join(dir, FACTS_FILE));
+  const { stations, remarks } = await readStations(join(dir, STATIONS_FILE));
+  return { slug: basename(resolve(dir)), facts, stations, remarks: about(STATIONS_FILE, remarks) };
 }
 
 /** A year that `course.json` doesn't list is taken to hold the whole field. */
@@ -61,7 +63,7 @@ function toYearResults(year: number, runners: Runner[], facts: CourseFacts): Yea
 export async function readCourseFolder(dir: string): Promise<CourseFolder> {
   const course = await readCourseDefinition(dir);
   const results: YearResults[] = [];
-  const remarks: string[] = [];
+  const remarks = [...course.remarks];
   for (const name of await listNames(dir)) {
     const year = Number(RESULTS_FILE.exec(name)?.[1]);
     if (results.some((earlier) => earlier.year === year)) {
@@ -70,7 +72,7 @@ export async function readCourseFolder(dir: string): Promise<CourseFolder> {
     if (year) {
       const file = await readResultsFile(join(dir, name), course);
       results.push(toYearResults(year, file.runners, course.facts));
-      remarks.push(...file.remarks.map((remark) => `${name}: ${remark}`));
+      remarks.push(...about(name, file.remarks));
     } else if (name !== STATIONS_FILE && SPREADSHEET_FILE.test(name)) {
       remarks.push(`${name}: Not read. Name a results file results-YEAR.csv or results-YEAR.xlsx.`);
     }

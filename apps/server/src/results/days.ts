@@ -1,8 +1,9 @@
 import { median } from 'simple-statistics';
-import type { Entry } from './entries';
+import type { Entry } from './entry';
 import { InputError } from './inputError';
 import { allowForClockChange, namesItsDay, sinceStartS, type RaceClock } from './raceClock';
-import { DAY_S, formatSeconds, legS, LONGEST_SLIP_S } from './seconds';
+import { DAY_S, formatSeconds, LONGEST_SLIP_S, withinDay } from './seconds';
+import { arrivalSlot, isDeparture } from './slots';
 
 /** Elapsed seconds by slot. */
 export type Times = (number | null)[];
@@ -21,12 +22,17 @@ export interface Field {
 const FASTEST = 0.4;
 const SLOWEST = 1.6;
 const IMPOSSIBLY_FAST = 0.35;
+const IMPOSSIBLY_SLOW = 2.2;
 /** Timers list some finishers from after the cutoff. */
-const LATEST_FINISH_OF_CUTOFF = 1.1;
+const LATEST_FINISH_OF_CUTOFF = 1.25;
 /** Enough that a wrong arrival and departure at one station are outvoted. */
 const RECENT_TIMES = 5;
 /** A column with fewer of the runners than this may hold only mistakes. */
 const WELL_TIMED_SHARE = 0.1;
+
+function paceOf(seconds: number, typicalS: number): number {
+  return Math.min(IMPOSSIBLY_SLOW, Math.max(IMPOSSIBLY_FAST, seconds / typicalS));
+}
 
 function onNearestDay(seconds: number, expectedS: number, { cutoffS }: Field): number {
   const lastDay = Math.floor((LATEST_FINISH_OF_CUTOFF * cutoffS - seconds) / DAY_S);
@@ -46,13 +52,18 @@ function onOnlyPossibleDay(seconds: number, typicalS: number, field: Field, entr
   );
 }
 
+function couldHaveWrapped(seconds: number, typicalS: number): boolean {
+  return seconds >= 0 && seconds < DAY_S && seconds + DAY_S < IMPOSSIBLY_SLOW * typicalS;
+}
+
 /** Too early as written, given the runner's previous station, yet in order a day later. */
 function needsLaterDay(writtenS: number, times: Times, slot: number, { typicalS }: Field): boolean {
-  const previous = times.slice(0, slot - (slot % 2)).findLastIndex(Boolean);
+  const previous = times.slice(0, arrivalSlot(slot)).findLastIndex(Boolean);
   const previousS = times[previous] ?? 0;
   const typicalLegS = (typicalS[slot] ?? 0) - (typicalS[previous] ?? 0);
-  const isTooEarly = writtenS < previousS + IMPOSSIBLY_FAST * typicalLegS;
-  return isTooEarly && (times[slot] ?? 0) > previousS - LONGEST_SLIP_S;
+  const pace = previousS ? paceOf(previousS, typicalS[previous] ?? previousS) : 1;
+  const isTooEarly = writtenS < previousS + IMPOSSIBLY_FAST * pace * typicalLegS;
+  return isTooEarly && (times[slot] ?? 0) >= previousS;
 }
 
 /** An elapsed time that is merely out of order has not wrapped, and stays as published. */
@@ -64,7 +75,7 @@ function undoFalseWraps(times: Times, { stamps }: Entry, field: Field): void {
     const stands =
       timeS === writtenS || (timeS < limitS && needsLaterDay(writtenS, times, slot, field));
     if (!stands) times[slot] = writtenS;
-    if (stands && timeS > 0) limitS = timeS + LONGEST_SLIP_S;
+    if (stands && timeS > 0) limitS = timeS + (isDeparture(slot) ? LONGEST_SLIP_S : 1);
     else if (slot === times.length - 1) limitS = field.cutoffS;
   }
 }
@@ -89,14 +100,10 @@ export function toElapsed(entry: Entry, field: Field): Times {
             : onOnlyPossibleDay(seconds, typicalS, field, entry);
       }
       if (clock.change) seconds = allowForClockChange(seconds, expectedS(), clock);
-    } else if (
-      field.mayWrap &&
-      seconds >= 0 &&
-      seconds < Math.min(DAY_S, SLOWEST * typicalS - DAY_S / 2)
-    ) {
+    } else if (field.mayWrap && couldHaveWrapped(seconds, typicalS)) {
       seconds = onNearestDay(seconds, expectedS(), field);
     }
-    paces.push(Math.min(SLOWEST, Math.max(FASTEST, seconds / typicalS)));
+    paces.push(paceOf(seconds, typicalS));
     return seconds;
   });
   undoFalseWraps(times, entry, field);
@@ -108,16 +115,21 @@ export function findTypicalTimes(rows: Times[], effortKm: number[]): number[] {
   const typicalS: number[] = [];
   const wellTimed: number[] = [];
   effortKm.forEach((_, slot) => {
-    const arrivals = rows.flatMap((times) => {
+    if (isDeparture(slot) && wellTimed.at(-1) === slot - 1) return;
+    const timed = rows.filter((times) => times[slot]);
+    if (timed.length < WELL_TIMED_SHARE * rows.length) return;
+    // A leg across missed stations can hide a whole day.
+    const unbroken = timed.filter((times) => times[wellTimed.at(-1) ?? slot]);
+    const arrivals = (unbroken.length > 0 ? unbroken : timed).map((times) => {
       const from = wellTimed.findLast((earlier) => times[earlier]) ?? -1;
-      return times[slot] ? [(typicalS[from] ?? 0) + legS(times[from] ?? 0, times[slot])] : [];
+      const legS = (times[slot] ?? 0) - (times[from] ?? 0);
+      return (typicalS[from] ?? 0) + (legS < 0 ? withinDay(legS) : legS);
     });
-    if (arrivals.length < WELL_TIMED_SHARE * rows.length) return;
     typicalS[slot] = median(arrivals);
     wellTimed.push(slot);
   });
   return effortKm.map((km, slot) => {
-    const near = wellTimed.find((later) => later >= slot) ?? wellTimed.at(-1) ?? slot;
+    const near = wellTimed.find((later) => later >= arrivalSlot(slot)) ?? wellTimed.at(-1) ?? slot;
     return Math.max(1, ((typicalS[near] ?? 0) * km) / (effortKm[near] ?? km));
   });
 }

@@ -1,7 +1,7 @@
 import { decideBasis, decideFinishBasis } from './basis';
 import type { HeaderHints } from './columns';
 import { findTypicalTimes, type Field } from './days';
-import type { Entry } from './entries';
+import type { Entry } from './entry';
 import { InputError } from './inputError';
 import { findRaceClock, sinceStartS, type RaceClock } from './raceClock';
 import { DAY_S, formatSeconds, HOUR_S } from './seconds';

@@ -1,5 +1,6 @@
 import { isOnlySide, type HeadingMatcher } from './headings';
 import { InputError } from './inputError';
+import { requireWithinLimit } from './limits';
 import { quoteAll } from './remarks';
 import { requireUtf8, type Sheet } from './table';
 import { holdsTime } from './timeCell';
@@ -14,15 +15,12 @@ export interface ResultsTable {
 }
 
 const ROWS_SEARCHED = 100;
-const MAX_COLUMNS = 1000;
 
 export const TOTAL_HEADING =
   /^((total|official|overall|final|race|elapsed|chip|net|gun) )?time$|^(total|elapsed|result|temps)$/;
 
 function countTimeHeadings(cells: string[], match: HeadingMatcher): number {
-  if (cells.length > MAX_COLUMNS) {
-    throw new InputError(`This file is over the limit of ${MAX_COLUMNS} columns.`);
-  }
+  requireWithinLimit(cells.length, 'columns');
   // A runner's home town can share its name with a station.
   if (cells.some(holdsTime)) return 0;
   const hasTotal = cells.some((cell) => TOTAL_HEADING.test(toWords(cell)));

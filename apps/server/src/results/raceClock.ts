@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 import { mode } from 'simple-statistics';
 import type { CourseFacts, YearFacts } from './courseFacts';
-import type { Entry } from './entries';
+import type { Entry } from './entry';
 import { DAY_S, HOUR_S, withinDay } from './seconds';
 import type { Stamp } from './timeCell';
 import { toMinutes } from './validation';
@@ -42,7 +42,7 @@ export function findRaceClock(
   year?: YearFacts,
 ): RaceClock | null {
   const startTime = year?.start_time_local ?? facts.start_time_local;
-  const ownStarts = entries.flatMap(({ start }) => (start?.seconds ? [start.seconds] : []));
+  const ownStarts = entries.flatMap((entry) => entry.startS ?? []);
   if (startTime === null && ownStarts.length === 0) return null;
   const startS = startTime === null ? mode(ownStarts) : toMinutes(startTime) * 60;
   const gun =
@@ -62,7 +62,7 @@ export function namesItsDay(stamp: Stamp, clock: RaceClock): boolean {
 
 /** Counts from the runner's own start if the file gives one. Under a day unless the day is named. */
 export function sinceStartS(stamp: Stamp, entry: Entry, clock: RaceClock): number {
-  const seconds = stamp.seconds - (entry.start?.seconds || clock.startS);
+  const seconds = stamp.seconds - (entry.startS ?? clock.startS);
   if (stamp.weekday === null || clock.startWeekday === null) return withinDay(seconds);
   return seconds + ((stamp.weekday - clock.startWeekday + 7) % 7) * DAY_S;
 }

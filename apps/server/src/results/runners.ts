@@ -1,8 +1,9 @@
 import { toElapsed, type Field, type Times } from './days';
-import type { Entry } from './entries';
+import type { Entry } from './entry';
 import { InputError } from './inputError';
 import { remarkOnRows } from './remarks';
 import { formatSeconds } from './seconds';
+import { isDeparture } from './slots';
 import type { ResultsFile, Runner } from './types';
 
 function looksLikeClock({ stamps }: Entry): boolean {
@@ -40,8 +41,8 @@ function toRunner(entry: Entry, times: Times, unofficialLimitS: number): Runner 
   return {
     gender: entry.gender,
     finish_min: counts && finishS > 0 ? finishS / 60 : null,
-    arrival_min: minutes.filter((_, slot) => slot % 2 === 0),
-    departure_min: minutes.filter((_, slot) => slot % 2 === 1),
+    arrival_min: minutes.filter((_, slot) => !isDeparture(slot)),
+    departure_min: minutes.filter((_, slot) => isDeparture(slot)),
   };
 }
 

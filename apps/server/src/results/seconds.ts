@@ -13,8 +13,3 @@ export function formatSeconds(signedSeconds: number): string {
   const sign = signedSeconds < 0 ? '-' : '';
   return `${sign}${Math.floor(seconds / HOUR_S)}:${twoDigits(seconds / 60)}:${twoDigits(seconds)}`;
 }
-
-/** A time far behind the one before it has passed midnight; one just behind it is a slip. */
-export function legS(fromS: number, toS: number): number {
-  return toS - fromS < -LONGEST_SLIP_S ? withinDay(toS - fromS) : toS - fromS;
-}

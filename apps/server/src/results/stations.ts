@@ -39,19 +39,21 @@ const COLUMNS = ['seq', ...Object.keys(stationSchema.fields)];
 
 type StationFacts = Omit<CourseStation, 'seq' | 'is_finish'>;
 
+interface StationsFile {
+  stations: CourseStation[];
+  remarks: string[];
+}
+
 function toColumnNames(cells: string[]): string[] {
   return cells.map((cell) => toWords(cell).replaceAll(' ', '_'));
 }
 
-/** A misspelt column would otherwise turn every cutoff or crew station into "unknown". */
-function requireKnownColumns(names: string[]): void {
-  const strange = names.filter(
-    (name, at) => name && (!COLUMNS.includes(name) || names.indexOf(name) < at),
-  );
-  if (strange.length === 0) return;
-  throw new InputError(
-    `Unknown or repeated columns: ${quoteAll(strange)}. The columns are ${COLUMNS.join(', ')}.`,
-  );
+/** A misspelt column would otherwise silently make every cutoff or crew station unknown. */
+function checkColumns(names: string[]): string[] {
+  const repeated = COLUMNS.filter((name) => names.indexOf(name) !== names.lastIndexOf(name));
+  if (repeated.length > 0) throw new InputError(`Keep one column of ${quoteAll(repeated)}.`);
+  const unknown = names.filter((name) => name && !COLUMNS.includes(name));
+  return unknown.length > 0 ? [`Columns not used: ${quoteAll(unknown)}.`] : [];
 }
 
 function toStation(cells: string[], names: string[], rowNumber: number): StationFacts {
@@ -70,11 +72,11 @@ function toStation(cells: string[], names: string[], rowNumber: number): Station
   };
 }
 
-function toStations(rows: string[][]): CourseStation[] {
+function toStations(rows: string[][]): StationsFile {
   const headerIndex = rows.findIndex((cells) => toColumnNames(cells).includes('cum_km'));
   if (headerIndex < 0) throw new InputError('No row is a header with "name" and "cum_km".');
   const names = toColumnNames(rows[headerIndex] ?? []);
-  requireKnownColumns(names);
+  const remarks = checkColumns(names);
 
   const body = [...rows.entries()].filter(
     ([index, cells]) => index > headerIndex && cells.some(Boolean),
@@ -83,7 +85,7 @@ function toStations(rows: string[][]): CourseStation[] {
     throw new InputError(`A course needs 2 to ${MAX_STATIONS} stations, the finish included.`);
   }
   let previousKm = 0;
-  return body.map(([index, cells], position) => {
+  const stations = body.map(([index, cells], position) => {
     const station = toStation(cells, names, index + 1);
     if (station.cum_km <= previousKm) {
       throw new InputError(
@@ -93,9 +95,10 @@ function toStations(rows: string[][]): CourseStation[] {
     previousKm = station.cum_km;
     return { ...station, seq: position + 1, is_finish: position === body.length - 1 };
   });
+  return { stations, remarks };
 }
 
-export function readStations(path: string): Promise<CourseStation[]> {
+export function readStations(path: string): Promise<StationsFile> {
   return blamingPath(path, async () => {
     const text = await readText(path);
     requireUtf8(text);

@@ -1,6 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import Papa from 'papaparse';
 import { InputError } from './inputError';
+import { requireWithinLimit } from './limits';
 import { readWorkbook } from './workbook';
 
 export interface Sheet {
@@ -9,15 +10,10 @@ export interface Sheet {
   rows: string[][];
 }
 
-const MAX_FILE_MB = 50;
-const MAX_ROWS = 250_000;
-const MAX_CELLS = 15_000_000;
 const DELIMITERS = [',', ';', '\t'];
 
 async function readBytes(path: string): Promise<Buffer> {
-  if ((await stat(path)).size > MAX_FILE_MB * 1e6) {
-    throw new InputError(`This file is over the limit of ${MAX_FILE_MB} MB.`);
-  }
+  requireWithinLimit((await stat(path)).size / 1e6, 'MB');
   return readFile(path);
 }
 
@@ -30,11 +26,6 @@ export function requireUtf8(text: string): void {
   if (text.includes('\uFFFD') || text.includes('\0')) {
     throw new InputError('This is not UTF-8 text. Save it as UTF-8 ("CSV UTF-8" in Excel).');
   }
-}
-
-function requireAtMost(limit: number, count: number, things: string): void {
-  if (count <= limit) return;
-  throw new InputError(`This file is over the limit of ${limit.toLocaleString('en')} ${things}.`);
 }
 
 function countOf(character: string, text: string): number {
@@ -50,10 +41,11 @@ function commonestDelimiter(text: string): string {
 }
 
 export function parseCsv(fileText: string): string[][] {
-  if (fileText.includes('\0')) requireUtf8(fileText);
-  requireAtMost(MAX_ROWS, countOf('\n', fileText) || countOf('\r', fileText), 'rows');
+  if (!fileText.trim()) throw new InputError('This file is empty.');
+  requireUtf8(fileText.slice(0, 2));
+  requireWithinLimit(Math.max(countOf('\n', fileText), countOf('\r', fileText)), 'rows');
   const delimiter = commonestDelimiter(fileText);
-  requireAtMost(MAX_CELLS, countOf(delimiter, fileText) + countOf('\r', fileText), 'cells');
+  requireWithinLimit(countOf(delimiter, fileText), 'cells');
 
   const text = fileText.replace(/\r\n?/g, '\n');
   const { data, errors } = Papa.parse<string[]>(text, {
@@ -71,7 +63,7 @@ export async function readSheets(path: string): Promise<Sheet[]> {
   if (/\.(xls|ods|pdf|numbers)$/i.test(path)) throw new InputError('Save it as CSV or XLSX first.');
   if (!/\.xlsx$/i.test(path)) return [{ name: '', rows: parseCsv(await readText(path)) }];
   const sheets = await readWorkbook(await readBytes(path));
-  for (const { rows } of sheets) requireAtMost(MAX_ROWS, rows.length, 'rows');
+  for (const { rows } of sheets) requireWithinLimit(rows.length, 'rows');
   return sheets;
 }
 

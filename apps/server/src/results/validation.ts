@@ -6,7 +6,9 @@ const NOT_A_NUMBER = '${path} must be a number';
 /** Takes a decimal comma too. */
 export const decimal = number()
   .transform((value: number, text: unknown) =>
-    typeof text === 'string' ? Number(text.replace(',', '.')) : value,
+    typeof text === 'string'
+      ? Number(text.normalize('NFKC').replace(',', '.').replace('−', '-'))
+      : value,
   )
   .typeError(NOT_A_NUMBER);
 

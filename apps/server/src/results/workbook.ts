@@ -1,6 +1,7 @@
 import { Unzip, UnzipInflate } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import { InputError } from './inputError';
+import { requireWithinLimit } from './limits';
 import type { Sheet } from './table';
 import { formatSeconds } from './seconds';
 
@@ -9,7 +10,24 @@ const MAX_UNPACKED_MB = 250;
 const CHUNK_BYTES = 16_384;
 /** Day 0 of Excel's two date systems. A duration is stored as a date just after it. */
 const EPOCHS_MS = [Date.UTC(1899, 11, 30), Date.UTC(1904, 0, 1)];
+const FILLED_CELL = /\sr=["']([A-Z]+)(\d+)["'][^/>]{0,100}>/g;
 const LONGEST_DURATION_MS = 365 * 86_400_000;
+
+/** The parser fills the whole grid up to the furthest cell, however few cells there are. */
+function createGridGuard(): (xml: Uint8Array) => void {
+  let [rows, columns, tail] = [0, 0, ''];
+  return (xml) => {
+    const text = tail + Buffer.from(xml).toString('latin1');
+    tail = text.slice(-200);
+    for (const [, letters = '', row] of text.matchAll(FILLED_CELL)) {
+      const column = [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
+      columns = Math.max(columns, column);
+      rows = Math.max(rows, Number(row));
+    }
+    requireWithinLimit(rows, 'rows');
+    requireWithinLimit(rows * columns, 'cells');
+  };
+}
 
 /** Counts the bytes that really come out, since the sizes that an archive states can be false. */
 function requireModestSize(archive: Buffer): void {
@@ -20,10 +38,12 @@ function requireModestSize(archive: Buffer): void {
   };
   const unzip = new Unzip((entry) => {
     requireRoomFor(entry.originalSize ?? 0);
+    const guardGrid = createGridGuard();
     entry.ondata = (error, chunk) => {
       if (error) throw error;
       requireRoomFor(chunk.length);
       unpackedBytes += chunk.length;
+      guardGrid(chunk);
     };
     entry.start();
   });
