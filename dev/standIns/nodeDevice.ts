@@ -57,6 +57,7 @@ export function createNodeDevice({
       auth: createHttpAuthClient(link, tokensInSecrets(parts.secrets)),
       liveFeed: createSocketLiveFeed(link),
       bundledCatalog,
+      askBeforeClosing: () => () => {},
     }),
   };
 }

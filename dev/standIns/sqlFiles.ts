@@ -9,38 +9,50 @@ export interface SqlFiles extends SqlStorage {
   cutPower(): void;
 }
 
-/** Real SQLite files in a folder. Those who open one name share one lock, as browser tabs do. */
+interface OpenFile {
+  file: sqlite.Database;
+  lock: Mutex;
+  openers: Set<SqlDatabase>;
+}
+
+/** Real SQLite files in a folder. Those who open one name share a connection, as browser tabs do. */
 export function createSqlFiles(folder: string): SqlFiles {
-  const locks = new Map<string, Mutex>();
-  const openFiles = new Set<sqlite.Database>();
+  const openFiles = new Map<string, OpenFile>();
   const pathOf = (name: string) => join(folder, `${name}.sqlite`);
 
-  function close(file: sqlite.Database): void {
-    if (openFiles.delete(file)) file.close();
+  function openFile(name: string): OpenFile {
+    const known = openFiles.get(name);
+    if (known?.file.isOpen) return known;
+    const file = new sqlite.Database(pathOf(name));
+    // The machine keeps running and nobody else has the file, so waiting would only slow tests down.
+    file.exec('PRAGMA synchronous = OFF; PRAGMA locking_mode = EXCLUSIVE');
+    const opened = { file, lock: new Mutex(), openers: new Set<SqlDatabase>() };
+    openFiles.set(name, opened);
+    return opened;
   }
 
   async function open(name: string): Promise<SqlDatabase> {
-    const lock = locks.get(name) ?? new Mutex();
-    locks.set(name, lock);
-    const file = new sqlite.Database(pathOf(name));
-    openFiles.add(file);
-    // The machine itself keeps running, so waiting for the disk would only slow tests down.
-    await lock.runExclusive(() => file.exec('PRAGMA synchronous = OFF'));
-    return {
+    const { file, lock, openers } = openFile(name);
+    const database: SqlDatabase = {
       acquire: async () => ({
         release: await lock.acquire(),
         execute: async (sql, parameters) => file.all(sql, [...parameters]) as SqlRow[],
       }),
-      close: () => lock.runExclusive(() => close(file)),
+      close: () =>
+        lock.runExclusive(() => {
+          openers.delete(database);
+          if (openers.size === 0 && file.isOpen) file.close();
+        }),
     };
+    openers.add(database);
+    return database;
   }
 
   return {
     open,
     erase: (name) => rm(pathOf(name), { force: true }),
     cutPower() {
-      openFiles.forEach(close);
-      locks.clear();
+      for (const { file } of openFiles.values()) if (file.isOpen) file.close();
     },
   };
 }

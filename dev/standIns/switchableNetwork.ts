@@ -10,6 +10,7 @@ export interface SwitchableNetwork extends NetworkState, Pick<ServerLink, 'fetch
   returnToForeground(): void;
   /** Sends every request through `route`, to watch, lose or answer it. `null` ends that. */
   intercept(route: Fetch | null): void;
+  interceptSockets(route: OpenSocket): void;
 }
 
 const ABNORMAL_CLOSURE = 1006;
@@ -19,6 +20,7 @@ export function createSwitchableNetwork(): SwitchableNetwork {
   const sockets = new Set<WebSocket>();
   let isConnected = true;
   let route: Fetch = fetch;
+  let socketRoute: OpenSocket | undefined;
 
   const offerChance = () => listeners.forEach((listener) => listener());
 
@@ -31,6 +33,7 @@ export function createSwitchableNetwork(): SwitchableNetwork {
       setImmediate(() => events.onClose(ABNORMAL_CLOSURE));
       return { send() {}, close() {} };
     }
+    if (socketRoute) return socketRoute(url, events);
     const socket = new WebSocket(url);
     sockets.add(socket);
     socket.on('open', () => events.onOpen());
@@ -63,6 +66,9 @@ export function createSwitchableNetwork(): SwitchableNetwork {
       offerChance();
     },
     returnToForeground: offerChance,
+    interceptSockets(nextRoute) {
+      socketRoute = nextRoute;
+    },
     intercept(nextRoute) {
       route = nextRoute ?? fetch;
     },

@@ -129,7 +129,9 @@ test('a race run offline brings back the plan that was deleted meanwhile; an edi
   const { run } = newPlan();
   const { plan } = await run(create());
   await run(DELETE_DRAFT);
-  expect(await run(edit(plan, { name: 'Late' }))).toEqual({ verdicts: ['rejected'] });
+  expect(await run(edit(plan, { name: 'Late' }), create())).toEqual({
+    verdicts: ['rejected', 'rejected'],
+  });
   expect((await run(start(), arrive(1, 170))).plan.check_ins).toHaveLength(1);
 });
 

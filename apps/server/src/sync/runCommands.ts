@@ -22,14 +22,14 @@ export interface Push {
 type VerdictsById = Record<string, Verdict | undefined>;
 
 /** An account's commands run one transaction at a time, which keeps it to one live plan. */
-async function lockOwner(trx: Database, ownerId: string): Promise<Date | undefined> {
+async function lockOwner(trx: Database, ownerId: string): Promise<boolean> {
   const row = await trx
     .selectFrom('profiles')
-    .select(sql<Date>`now()`.as('now'))
+    .select('id')
     .where('id', '=', ownerId)
     .forNoKeyUpdate()
     .executeTakeFirst();
-  return row?.now;
+  return row !== undefined;
 }
 
 function loadCircumstances(trx: Database, { ownerId, planId }: Push, commands: Command[]) {
@@ -40,8 +40,9 @@ function loadCircumstances(trx: Database, { ownerId, planId }: Push, commands: C
   )`;
   const isAnotherLive = sql<boolean>`
     EXISTS (SELECT FROM plans WHERE owner_id = ${ownerId} AND status = 'live' AND id <> ${planId})`;
+  const now = sql<Date>`clock_timestamp()`;
   return trx
-    .selectNoFrom([receipts.as('receipts'), isAnotherLive.as('isAnotherLive')])
+    .selectNoFrom([receipts.as('receipts'), isAnotherLive.as('isAnotherLive'), now.as('now')])
     .executeTakeFirstOrThrow();
 }
 
@@ -65,11 +66,11 @@ async function judgeAndStore(
   commands: Command[],
 ): Promise<{ stored: StoredPlan | null; verdicts: VerdictsById }> {
   const { ownerId, recorder } = push;
-  const now = await lockOwner(trx, ownerId);
+  const ownerExists = await lockOwner(trx, ownerId);
   const before = await lockPlan(trx, push.planId);
-  if (!now || (before && before.ownerId !== ownerId)) return { stored: null, verdicts: {} };
+  if (!ownerExists || (before && before.ownerId !== ownerId)) return { stored: null, verdicts: {} };
 
-  const { receipts, isAnotherLive } = await loadCircumstances(trx, push, commands);
+  const { receipts, isAnotherLive, now } = await loadCircumstances(trx, push, commands);
   const fresh = commands.filter(
     ({ id }, index) => !receipts[id] && commands.findIndex((other) => other.id === id) === index,
   );

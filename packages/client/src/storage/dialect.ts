@@ -14,8 +14,12 @@ class DeviceConnection implements DatabaseConnection {
   constructor(readonly sql: SqlConnection) {}
 
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
-    const rows = await this.sql.execute(query.sql, query.parameters as SqlValue[]);
-    return { rows: rows as Row[] };
+    try {
+      return { rows: (await this.sql.execute(query.sql, query.parameters as SqlValue[])) as Row[] };
+    } catch (cause) {
+      const fault = `This device’s storage failed (${(cause as Error).message}).`;
+      throw new Error(`${fault} Free some space or reopen the app, then try again.`, { cause });
+    }
   }
 
   streamQuery(): never {

@@ -1,7 +1,7 @@
 import { duplicateContent } from '@pace/core/plan/create';
 import type { CommandStamp } from '@pace/core/sync/commands';
 import { retryCommands, type RefusedWrite } from '@pace/core/sync/retry';
-import { v4 as createId } from 'uuid';
+import { newId } from '../ids';
 import { keepRefused, RefusedError, removeFromOutbox, tryToQueue } from '../plans/outbox';
 import type { Replica } from '../plans/replica';
 
@@ -33,7 +33,7 @@ export function createDecisions(
     retry: (write) =>
       replace(write, async (trx, touch) => {
         const before = await replica.planIn(trx, write.seenPlan.id);
-        const commands = retryCommands(write, before, createId);
+        const commands = retryCommands(write, before, newId);
         let plan = before;
         let refusedCount = 0;
         for (const command of commands) {
@@ -53,7 +53,7 @@ export function createDecisions(
         const edit = write.commands.filter((command) => command.type === 'plan.edit').pop();
         const content = duplicateContent(edit?.content ?? write.seenPlan);
         const { course } = write.seenPlan;
-        const command = { ...stamp(createId()), type: 'plan.create', course, content } as const;
+        const command = { ...stamp(newId()), type: 'plan.create', course, content } as const;
         const outcome = await tryToQueue(trx, null, command, replica.recorder);
         if (outcome.verdict !== 'applied') throw new RefusedError(outcome);
         touch(command.plan_id);

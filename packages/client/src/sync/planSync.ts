@@ -1,7 +1,7 @@
 import type { CommandStamp } from '@pace/core/sync/commands';
 import { toInstant } from '@pace/core/time/instant';
 import { atom } from 'jotai/vanilla';
-import { v4 as createId } from 'uuid';
+import { newId } from '../ids';
 import { readBacklog, type Backlog } from '../plans/backlog';
 import { createPlanStore } from '../plans/planStore';
 import { createReplica, type Replica, type ReplicaOptions } from '../plans/replica';
@@ -69,24 +69,26 @@ export function createPlanSync(options: PlanSyncOptions): PlanSync {
     return get(reachAtom) === 'online' ? 'loading' : 'offline';
   });
 
-  const { wake, stop } = createSender({
+  const { nudge, wake, stop } = createSender({
     platform,
     listSteps,
     onReach: (reach) => store.set(reachAtom, reach),
   });
-  const siblingTimer = createTimer(clock, wake);
+  const siblingTimer = createTimer(clock, nudge);
   const onSiblingChange = () => siblingTimer.set(SIBLING_GRACE_MS);
   const replica = createReplica({ ...options, siblings, onSiblingChange });
-  const downlink = options.openDownlink(replica, wake);
+  const downlink = options.openDownlink(replica, nudge);
 
   async function listSteps(): Promise<Step[]> {
     const { live, others } = await listPushSteps(replica, push, monitoring);
     const rest = [downlink.liveStep, ...others, ...downlink.otherSteps];
-    return [...live, ...rest, { run: async () => store.set(hasCaughtUpAtom, true) }, ...tasks];
+    const noteCaughtUp = { run: async () => store.set(hasCaughtUpAtom, true) };
+    const background = tasks.map((task) => ({ run: () => task.run(), isBackground: true }));
+    return [...live, ...rest, noteCaughtUp, ...background];
   }
 
   const stamp = (planId: string): CommandStamp => ({
-    id: createId(),
+    id: newId(),
     plan_id: planId,
     issued_at: toInstant(clock.nowMs()),
     issued_offline: !network.isConnected() || store.get(reachAtom) === 'offline',

@@ -66,6 +66,10 @@ export async function listPushSteps(
 
     const batch = nextBatch(state);
     const { verdicts, current } = await push(planId, batch);
+    const isStillHeld = state.heldReason !== null && verdicts[0]?.verdict === 'held';
+    // Storing no news would wake the other tabs, and they this one, for as long as it is held.
+    if (isStillHeld && current?.tag === asked.tag) return false;
+
     await replica.write(async (trx, touch) => {
       if (!(await storeUnlessOvertaken(trx, asked, current))) return;
       touch(planId);
@@ -79,8 +83,7 @@ export async function listPushSteps(
       const context = { kind: 'sync', planStatus: state.plan?.status } as const;
       monitoring.report(new Error('The server rejected a command'), context);
     }
-    const isStillHeld = state.heldReason !== null && verdicts[0]?.verdict === 'held';
-    return !isStillHeld;
+    return true;
   }
 
   const steps: PushSteps = { live: [], others: [] };

@@ -13,12 +13,21 @@ export interface Step {
   run(): Promise<boolean | void>;
   /** For the report, should it fail. */
   planStatus?: PlanStatus;
+  /** Its own faults are retried and reported, but do not trouble the user. */
+  isBackground?: boolean;
 }
 
 export interface Sender {
-  /** Starts over from the most urgent step, once the request in hand is done, and restarts the backoff. */
+  /** Starts over from the most urgent step, once the request in hand is done. */
+  nudge(): void;
+  /** Also restarts the backoff, since signal comes in short windows. */
   wake(): void;
   stop(): void;
+}
+
+interface Round {
+  reach: Reach;
+  needsRetry: boolean;
 }
 
 interface SenderOptions {
@@ -36,26 +45,28 @@ export function createSender({ platform, listSteps, onReach }: SenderOptions): S
   let isWoken = false;
   let isStopped = false;
 
-  function judgeFailure(error: unknown, planStatus?: PlanStatus): Reach {
-    if (error instanceof OfflineError) return 'offline';
-    if (error instanceof SessionExpiredError) return 'session_expired';
+  function judgeFailure(error: unknown, planStatus?: PlanStatus): Round {
+    if (error instanceof OfflineError) return { reach: 'offline', needsRetry: true };
+    if (error instanceof SessionExpiredError) return { reach: 'session_expired', needsRetry: true };
     if (!hasReported && !isStopped) platform.monitoring.report(error, { kind: 'sync', planStatus });
     hasReported = true;
-    return 'failing';
+    return { reach: 'failing', needsRetry: true };
   }
 
   /** A step's own fault holds up no other step. */
-  async function runSteps(): Promise<Reach> {
-    let reach: Reach = 'online';
+  async function runRound(): Promise<Round> {
+    const round: Round = { reach: 'online', needsRetry: false };
     for (const step of await listSteps()) {
       try {
-        while (!isWoken && !isStopped && (await step.run())) onReach(reach);
+        while (!isWoken && !isStopped && (await step.run())) onReach(round.reach);
       } catch (error) {
-        reach = judgeFailure(error, step.planStatus);
-        if (reach !== 'failing') break;
+        const failed = judgeFailure(error, step.planStatus);
+        if (failed.reach !== 'failing') return failed;
+        round.needsRetry = true;
+        if (!step.isBackground) round.reach = failed.reach;
       }
     }
-    return reach;
+    return round;
   }
 
   async function send(): Promise<void> {
@@ -65,24 +76,25 @@ export function createSender({ platform, listSteps, onReach }: SenderOptions): S
     while (isWoken && !isStopped) {
       isWoken = false;
       retryTimer.clear();
-      const reach = await runSteps().catch(judgeFailure);
+      const round = await runRound().catch(judgeFailure);
       // A round that was cut short has not shown that the server can be reached.
-      if (!isStopped && !(isWoken && reach === 'online')) conclude(reach);
+      if (!isStopped && (!isWoken || round.needsRetry)) conclude(round);
     }
     isSending = false;
   }
 
-  function conclude(reach: Reach): void {
-    if (reach === 'online') {
+  function conclude({ reach, needsRetry }: Round): void {
+    if (needsRetry) {
+      retryTimer.set(backoffMs(failureCount++, LONGEST_BACKOFF_MS));
+    } else {
       failureCount = 0;
       hasReported = false;
-    } else {
-      retryTimer.set(backoffMs(failureCount++, LONGEST_BACKOFF_MS));
     }
     onReach(reach);
   }
 
   return {
+    nudge: () => void send(),
     wake() {
       failureCount = 0;
       void send();

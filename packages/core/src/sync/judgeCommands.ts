@@ -50,6 +50,8 @@ function judgeCommand(
   command: Command,
   recorder: Recorder,
 ): { kept: KeptPlan | null; verdict: Verdict } {
+  if (kept?.deleted && command.type === 'plan.create')
+    return { kept, verdict: refused('plan_gone') };
   const restores = recorder.role === 'runner' && RESTORING_COMMANDS.includes(command.type);
   const plan = kept && (!kept.deleted || restores) ? kept.plan : null;
   const outcome = applyCommand(plan, command, recorder);
