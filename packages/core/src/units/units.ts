@@ -2,7 +2,7 @@ import type { Units } from '../plan/types';
 
 const KM_PER_MILE = 1.609344;
 const METRES_PER_FOOT = 0.3048;
-const UNKNOWN = 'unknown';
+export const UNKNOWN = 'unknown';
 /** Stands for an unknown figure in a table's narrow cell. */
 export const NO_FIGURE = '–';
 

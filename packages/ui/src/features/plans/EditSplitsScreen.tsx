@@ -2,9 +2,7 @@ import { applyTypedSegments, hasSameSplits } from '@pace/core/plan/forms';
 import type { Plan, PlanContent } from '@pace/core/plan/types';
 import { raceProgress } from '@pace/core/race/progress';
 import { useCallback, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Row, Stack } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { WithPlan } from '../../components/WithPlan';
@@ -16,6 +14,7 @@ import { RescaleDialog } from './edit/RescaleDialog';
 import { SaveBar } from './edit/SaveBar';
 import { SegmentsTable } from './edit/SegmentsTable';
 import { useDraft } from './edit/useDraft';
+import { Panes } from './Panes';
 import { useEditPlan } from './useEditPlan';
 
 const TITLE = 'Edit splits';
@@ -102,16 +101,7 @@ function EditSplits({ plan }: { plan: Plan }): ReactElement {
       }
       testID="edit.screen"
     >
-      {isWide ? (
-        <Row grow gap="xl" align="stretch">
-          <View style={styles.beside}>{newFinish}</View>
-          <Stack grow>
-            <ScrollView keyboardShouldPersistTaps="handled">{segments}</ScrollView>
-          </Stack>
-        </Row>
-      ) : (
-        segments
-      )}
+      {isWide ? <Panes answer={newFinish} table={segments} /> : segments}
       {isRescaling && (
         <RescaleDialog
           content={content}
@@ -123,5 +113,3 @@ function EditSplits({ plan }: { plan: Plan }): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ beside: { width: '40%' } });

@@ -1,11 +1,10 @@
 import { describeMissedCutoffs, headlampCalls } from '@pace/core/plan/describe';
 import type { PlanTable } from '@pace/core/plan/table';
 import type { Plan } from '@pace/core/plan/types';
-import { raceProgress } from '@pace/core/race/progress';
+import { raceProgress, type RaceProgress } from '@pace/core/race/progress';
 import { formatCount } from '@pace/core/units/units';
 import { useMemo, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
-import { Columns } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -18,6 +17,7 @@ import { MainAction, PlanActions } from './detail/PlanActions';
 import { PlanAnswer } from './detail/PlanAnswer';
 import { PlanMenu } from './detail/PlanMenu';
 import { SplitsTable } from './detail/SplitsTable';
+import { Panes } from './Panes';
 
 export default function PlanDetailScreen({ route }: ScreenProps<'PlanDetail'>): ReactElement {
   return (
@@ -30,9 +30,12 @@ export default function PlanDetailScreen({ route }: ScreenProps<'PlanDetail'>): 
 function PlanDetail({ plan }: { plan: Plan }): ReactElement {
   const isWide = useIsWide();
   const progress = useMemo(() => raceProgress(plan), [plan]);
-  const missedCutoffs = describeMissedCutoffs(progress.rows);
+  const overview = <PlanOverview progress={progress} />;
+  const table = <SplitsTable planId={plan.id} table={progress} />;
+  const background = <PlanBackground plan={plan} table={progress} />;
   return (
     <Screen
+      scroll={!isWide}
       title={plan.name}
       subtitle={plan.course.race_name}
       actions={
@@ -45,33 +48,44 @@ function PlanDetail({ plan }: { plan: Plan }): ReactElement {
       footer={!isWide && <MainAction plan={plan} />}
       testID="plan.screen"
     >
-      <Columns
-        firstShare={0.34}
-        first={
-          <>
-            <PlanAnswer progress={progress} />
-            <PlanActions plan={plan} />
-            {missedCutoffs !== null && (
-              <Notice tone="danger" message={missedCutoffs} testID="plan.overCutoff" />
-            )}
-            {plan.used_all_finishers && (
-              <Notice
-                tone="caution"
-                message="Too few people have finished near this time, so the splits follow all finishers. Take them as a rough guide."
-                testID="plan.allFinishers"
-              />
-            )}
-            {isWide && <PlanBackground plan={plan} table={progress} />}
-          </>
-        }
-        second={
-          <>
-            <SplitsTable planId={plan.id} table={progress} />
-            {!isWide && <PlanBackground plan={plan} table={progress} />}
-          </>
-        }
-      />
+      {isWide ? (
+        <Panes
+          answer={
+            <>
+              {overview}
+              {background}
+            </>
+          }
+          table={table}
+        />
+      ) : (
+        <>
+          {overview}
+          {table}
+          {background}
+        </>
+      )}
     </Screen>
+  );
+}
+
+function PlanOverview({ progress }: { progress: RaceProgress }): ReactElement {
+  const missedCutoffs = describeMissedCutoffs(progress.rows);
+  return (
+    <>
+      <PlanAnswer progress={progress} />
+      <PlanActions plan={progress.plan} />
+      {missedCutoffs !== null && (
+        <Notice tone="danger" message={missedCutoffs} testID="plan.overCutoff" />
+      )}
+      {progress.plan.used_all_finishers && (
+        <Notice
+          tone="caution"
+          message="Too few people have finished near this time, so the splits follow all finishers. Take them as a rough guide."
+          testID="plan.allFinishers"
+        />
+      )}
+    </>
   );
 }
 

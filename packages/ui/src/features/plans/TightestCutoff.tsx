@@ -1,9 +1,11 @@
-import { formatCutoffMargin, tightestCutoff, type PlanRow } from '@pace/core/plan/table';
+import { formatCutoffMargin, tightestCutoff } from '@pace/core/plan/table';
+import type { RaceProgress } from '@pace/core/race/progress';
 import type { ReactElement } from 'react';
 import { Stat } from '../../components/Stat';
 
-export function TightestCutoff({ rows }: { rows: PlanRow[] }): ReactElement {
-  const tightest = tightestCutoff(rows);
+/** Of the stations that are still ahead. */
+export function TightestCutoff({ progress }: { progress: RaceProgress }): ReactElement {
+  const tightest = tightestCutoff(progress.rows.slice(progress.next?.index));
   if (!tightest) return <Stat label="Cutoffs" value="None known" detail="Check with the race" />;
   return (
     <Stat

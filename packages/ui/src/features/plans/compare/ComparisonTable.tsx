@@ -18,6 +18,7 @@ export const ComparisonTable = memo(function ComparisonTable({
   comparison: Comparison;
 }): ReactElement {
   const units = useUnits();
+  const isWide = useIsWide();
   const columns: TableColumn[] = [
     { title: 'Station', flex: 1.45 },
     ...goals.map(({ letter, table }): TableColumn => ({
@@ -35,7 +36,7 @@ export const ComparisonTable = memo(function ComparisonTable({
             columns={columns}
             cells={[
               <>
-                <Text variant="strong">{station.name}</Text>
+                <Text variant={isWide ? 'strong' : 'label'}>{station.name}</Text>
                 <Text variant="small" tone="quiet">
                   {formatDistance(station.cum_km, units)}
                 </Text>

@@ -5,7 +5,7 @@ import { formatPlanClock } from '@pace/core/plan/table';
 import type { RaceProgress } from '@pace/core/race/progress';
 import { formatDate, formatElapsed } from '@pace/core/time/format';
 import { localDateAt, localTimeAt } from '@pace/core/time/zone';
-import { formatDistance } from '@pace/core/units/units';
+import { formatDistance, formatHeight } from '@pace/core/units/units';
 import type { ReactElement } from 'react';
 import { CourseProfile } from '../../../charts/CourseProfile';
 import { Rule, Slab } from '../../../components/Card';
@@ -21,13 +21,13 @@ export function PlanAnswer({ progress }: { progress: RaceProgress }): ReactEleme
   const units = useUnits();
   const isWide = useIsWide();
   const { plan, summary, startAt, zone } = progress;
-  const { distance_label, distance_km } = plan.course;
+  const { distance_label, distance_km, gain_m } = plan.course;
   return (
     <Slab>
       <Row align="flex-start">
         <Stat
           variant="hero"
-          label={`Planned finish · ${distance_label} (${formatDistance(distance_km, units)})`}
+          label="Planned finish"
           value={formatElapsed(summary.finishMin)}
           detail={`At ${formatPlanClock(summary.finishAt, progress)} · ${describeStanding(plan)}`}
           testID="plan.finish"
@@ -50,7 +50,7 @@ export function PlanAnswer({ progress }: { progress: RaceProgress }): ReactEleme
         {plan.status === 'completed' ? (
           <Result progress={progress} />
         ) : (
-          <TightestCutoff rows={progress.rows} />
+          <TightestCutoff progress={progress} />
         )}
       </StatRow>
       <CourseProfile
@@ -61,6 +61,9 @@ export function PlanAnswer({ progress }: { progress: RaceProgress }): ReactEleme
         height={isWide ? 190 : 130}
         testID="plan.profile"
       />
+      <Text variant="small" tone="quiet">
+        {`${distance_label} · ${formatDistance(distance_km, units)} · climb ${formatHeight(gain_m, units)}`}
+      </Text>
     </Slab>
   );
 }

@@ -59,8 +59,7 @@ export function ScheduleDialog({ plan, onClose }: { plan: Plan; onClose(): void 
         testID="schedule.gun"
       />
       <DurationField
-        label="Your wave starts later by"
-        placeholder="Minutes, if any"
+        label="Your wave’s delay, if any"
         hint="Your splits count from your own start. Cutoffs still count from the gun."
         value={waveText}
         onChangeText={setWaveText}

@@ -67,9 +67,9 @@ export function summaryFigures(table: PlanTable, units: Units): Figures {
 /** The same figures in three columns of two lines, with cutoffs left to the station's screen. */
 export const phoneLayout: SplitsLayout = {
   columns: [
-    { title: 'Station', flex: 1.75 },
-    { title: 'Arrival', flex: 1.12, align: 'right' },
-    { title: 'Segment', flex: 0.98, align: 'right' },
+    { title: 'Station', flex: 1.7 },
+    { title: 'Arrival', flex: 1.2, align: 'right' },
+    { title: 'Segment', flex: 0.95, align: 'right' },
   ],
   cells: ({ name, distance, gain, clock, elapsed, segment, pace, split }) => [
     <>
@@ -95,14 +95,14 @@ export const phoneLayout: SplitsLayout = {
 
 export const wideLayout: SplitsLayout = {
   columns: [
-    { title: 'Station', flex: 2.2 },
+    { title: 'Station', flex: 2.3 },
     { title: 'Distance', flex: 1, align: 'right' },
-    { title: 'Gain', flex: 1.12, align: 'right' },
-    { title: 'Arrival', flex: 1.2, align: 'right' },
+    { title: 'Gain', flex: 1.25, align: 'right' },
+    { title: 'Arrival', flex: 1.25, align: 'right' },
     { title: 'Elapsed', flex: 0.85, align: 'right' },
     { title: 'Segment', flex: 0.9, align: 'right' },
     { title: 'Pace', flex: 1.1, align: 'right' },
-    { title: 'Cutoff', flex: 2, align: 'right' },
+    { title: 'Cutoff', flex: 1.9, align: 'right' },
   ],
   cells: ({ name, distance, gain, clock, elapsed, segment, pace, cutoff, margin, split }) => [
     <>

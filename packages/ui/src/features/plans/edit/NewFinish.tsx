@@ -43,7 +43,7 @@ export function NewFinish({ saved, edited }: { saved: Plan; edited: RaceProgress
       {isWide && (
         <>
           <Rule />
-          <TightestCutoff rows={edited.rows.slice(edited.next?.index)} />
+          <TightestCutoff progress={edited} />
           <CourseProfile course={saved.course} units={units} nights={edited.darkness?.nights} />
         </>
       )}

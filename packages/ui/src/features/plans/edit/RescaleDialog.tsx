@@ -48,7 +48,6 @@ export function RescaleDialog({
         large
         autoFocus
         label="New finish time"
-        placeholder={formatElapsed(summary.finishMin)}
         value={text}
         onChangeText={setText}
         onSubmitEditing={submit}
@@ -56,7 +55,7 @@ export function RescaleDialog({
         hint={
           rescaled.ok
             ? `${formatDuration(rescaled.value.target_finish_min)} · ${describeStanding({ ...plan, ...rescaled.value })}`
-            : 'Hours and minutes from your start.'
+            : `Hours and minutes from your start. It is ${formatElapsed(summary.finishMin)} now.`
         }
         error={submitted && !rescaled.ok ? rescaled.message : null}
         testID="rescale.target"

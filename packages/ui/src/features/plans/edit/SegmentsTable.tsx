@@ -14,9 +14,9 @@ import { numberPad } from '../../../fields/TimeFields';
 import { useUnits } from '../../../hooks/useUnits';
 
 const COLUMNS: TableColumn[] = [
-  { title: 'To station', flex: 1.45 },
+  { title: 'To station', flex: 1.5 },
   { title: 'Segment', flex: 1 },
-  { title: 'Arrival', flex: 1.05, align: 'right' },
+  { title: 'Arrival', flex: 1.15, align: 'right' },
 ];
 
 interface SegmentsTableProps {

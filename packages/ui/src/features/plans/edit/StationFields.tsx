@@ -34,7 +34,6 @@ export function StationFields({ plan, station, form, onChange }: StationFieldsPr
         {!station.is_finish && (
           <DurationField
             label="Planned stop"
-            placeholder="Minutes"
             hint={`${describeUsualStop(usualMin)}A stop comes out of the next segment, so it moves no arrival.`}
             value={form.stopText}
             onChangeText={(stopText) => onChange({ ...form, stopText })}
@@ -68,7 +67,6 @@ export function StationFields({ plan, station, form, onChange }: StationFieldsPr
         </Stack>
         <DurationField
           label="Crew’s drive to here"
-          placeholder="Minutes"
           hint="Their dashboard then says when to set off."
           value={form.driveText}
           onChangeText={(driveText) => onChange({ ...form, driveText })}
