@@ -1,12 +1,11 @@
 import { emailSchema, signInSchema } from '@pace/core/account/schemas';
-import { useRef, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { ErrorNotice, Notice } from '../../components/Notice';
+import { Notice } from '../../components/Notice';
 import { useClient } from '../../hooks/useClient';
 import { useAppNavigation } from '../../navigation/routes';
 import { useGoBack } from '../../navigation/useGoBack';
-import { EmailField, PasswordField } from './fields';
+import { CredentialFields } from './CredentialFields';
 import { useForm, useSubmit } from './useForm';
 import { useGoHomeWhen } from './useGoHomeWhen';
 import { useSession } from './useSession';
@@ -21,7 +20,6 @@ export default function SignInScreen(): ReactElement {
   const isExpired = isSignedIn && session.expired;
   useGoHomeWhen(isSignedIn && !isExpired);
 
-  const passwordInput = useRef<TextInput>(null);
   const form = useForm({ email: isSignedIn ? session.profile.email : '', password: '' });
   const signIn = useSubmit(form, signInSchema, client.session.signIn);
   const sendLink = useSubmit(form, emailSchema, async ({ email }) => {
@@ -39,19 +37,7 @@ export default function SignInScreen(): ReactElement {
       {isExpired && (
         <Notice message="Your session has ended. Your plans and times are safe on this device, and are sent once you sign in." />
       )}
-      <EmailField
-        {...form.field('email')}
-        enterKeyHint="next"
-        onSubmitEditing={() => passwordInput.current?.focus()}
-        testID="signIn.email"
-      />
-      <PasswordField
-        {...form.field('password')}
-        ref={passwordInput}
-        onSubmitEditing={signIn.onPress}
-        testID="signIn.password"
-      />
-      <ErrorNotice error={form.error} testID="signIn.error" />
+      <CredentialFields form={form} onSubmit={signIn.onPress} testID="signIn" />
       <Button kind="primary" label="Sign in" {...signIn} testID="signIn.submit" />
       <Button
         icon="mail"

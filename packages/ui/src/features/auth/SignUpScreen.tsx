@@ -1,11 +1,9 @@
 import { signUpSchema } from '@pace/core/account/schemas';
-import { useRef, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { ErrorNotice } from '../../components/Notice';
 import { useClient } from '../../hooks/useClient';
 import { useAppNavigation } from '../../navigation/routes';
-import { EmailField, NewPasswordField } from './fields';
+import { CredentialFields } from './CredentialFields';
 import { useForm, useSubmit } from './useForm';
 import { useGoHomeWhen } from './useGoHomeWhen';
 import { useSession } from './useSession';
@@ -16,7 +14,6 @@ export default function SignUpScreen(): ReactElement {
   const session = useSession();
   useGoHomeWhen(session.state === 'signedIn' && !session.expired);
 
-  const passwordInput = useRef<TextInput>(null);
   const form = useForm({ email: '', password: '' });
   const signUp = useSubmit(form, signUpSchema, useClient().session.signUp);
   const openSignIn = () => navigation.popTo('SignIn');
@@ -27,20 +24,7 @@ export default function SignUpScreen(): ReactElement {
       otherWay={{ label: 'I have an account', onPress: openSignIn, testID: 'signUp.signIn' }}
       testID="signUp"
     >
-      <EmailField
-        {...form.field('email')}
-        enterKeyHint="next"
-        onSubmitEditing={() => passwordInput.current?.focus()}
-        testID="signUp.email"
-      />
-      <NewPasswordField
-        {...form.field('password')}
-        label="Password"
-        ref={passwordInput}
-        onSubmitEditing={signUp.onPress}
-        testID="signUp.password"
-      />
-      <ErrorNotice error={form.error} testID="signUp.error" />
+      <CredentialFields isNewAccount form={form} onSubmit={signUp.onPress} testID="signUp" />
       <Button kind="primary" label="Create account" {...signUp} testID="signUp.submit" />
       <Button
         kind="quiet"

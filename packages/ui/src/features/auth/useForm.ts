@@ -5,7 +5,7 @@ import { useAction } from '../../hooks/useAction';
 
 type Errors = Record<string, string | undefined>;
 
-interface Form<Field extends string> {
+export interface Form<Field extends string> {
   values: Record<Field, string>;
   /** A failure that belongs to no one field. */
   error: string | null;
