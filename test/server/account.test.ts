@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import { USAGE_EVENTS } from '@pace/core/usage/events';
 import { digest } from '@pace/server/secrets';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { WebSocket } from 'ws';
 import { dumpDatabase, tablesHolding } from '../support/dumpDatabase';
@@ -49,6 +52,24 @@ describe('usage data', () => {
     expect((await user.call('POST', '/usage', { events })).status).toBe(204);
     await user.call('POST', '/usage', { events });
     expect(await storedFor(user)).toEqual([{ ...event, user_id: user.id }]);
+  });
+
+  test('the docs name every event, and their queries count them', async () => {
+    const doc = readFileSync('docs/privacy.md', 'utf8');
+    const names = Object.keys(USAGE_EVENTS);
+    expect(names.filter((name) => !doc.includes(name))).toEqual([]);
+
+    const occurred_on = new Date().toISOString().slice(0, 10);
+    const events = names.map((name) => usageEvent({ name, occurred_on }));
+    await server.db.deleteFrom('usage_events').execute();
+    await (await server.signUp()).call('POST', '/usage', { events });
+    const queries = doc.match(/^SELECT[^;]+/gm) ?? [];
+    const results = await Promise.all(queries.map((query) => sql.raw(query).execute(server.db)));
+    expect(results.map(({ rows }) => rows[0])).toMatchObject([
+      { name: 'plan_created', times: 1, runners: 1 },
+      { runners: 1 },
+      { planned: 1, started: 1, ended: 1 },
+    ]);
   });
 
   test('switching it off erases what there is, and stops other devices too', async () => {
