@@ -29,10 +29,10 @@ function possibleArrivals(input: ForecastInput, planMin: readonly number[]): Arr
     const arrival = { index, km: cum_km, elapsedMin, plannedMin: planMin[index]! };
     if (!faultBetween(START, arrival)) arrivals.push(arrival);
   });
-  if (arrivals.length === 0) return [];
   const lateness = ({ elapsedMin, plannedMin }: Arrival): number =>
     Math.log(elapsedMin / plannedMin);
-  const usualLateness = median(arrivals.map(lateness));
+  // The plan has one vote, which settles a contradiction between the only two arrivals.
+  const usualLateness = median([0, ...arrivals.map(lateness)]);
   return longestPossibleChain(arrivals, (arrival) => Math.abs(lateness(arrival) - usualLateness));
 }
 
