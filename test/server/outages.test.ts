@@ -56,6 +56,20 @@ test('rides out a restart of PostgreSQL', async () => {
   expect((await server.inbox.next(newcomer.email)).code).toMatch(/^\d{8}$/);
 });
 
+test('gives up on connections that fall silent, and carries on with new ones', async () => {
+  const proxy = await proxyDatabase(await scratchDatabaseUrl());
+  const env = { LOG_LEVEL: 'silent', DATABASE_TIMEOUT_SEC: '1' };
+  const server = await start({ databaseUrl: proxy.url, env });
+  onTestFinished(proxy.cut);
+  const checkHealth = async () => (await server.call('GET', '/health')).status;
+
+  // Fills the pool, so that the check meets a silent connection even if a job has taken one.
+  await Promise.all([1, 2, 3, 4].map(() => sql`SELECT 1`.execute(server.db)));
+  proxy.mute();
+  expect((await server.app.inject('/health')).statusCode).toBe(503);
+  await expect.poll(checkHealth).toBe(200);
+});
+
 test('says what to check when there is no database at the start', async () => {
   const proxy = await proxyDatabase('postgres://pace:hunter2@localhost/pace');
   await proxy.cut();

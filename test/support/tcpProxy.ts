@@ -13,6 +13,8 @@ export interface TcpProxy {
   /** Drops every connection and refuses new ones, as a stopped server does. */
   cut(): Promise<void>;
   restore(): Promise<void>;
+  /** Leaves the present connections open but mute, as a failover does. */
+  mute(): void;
 }
 
 export async function startTcpProxy(target: NetConnectOpts): Promise<TcpProxy> {
@@ -35,6 +37,7 @@ export async function startTcpProxy(target: NetConnectOpts): Promise<TcpProxy> {
   return {
     port,
     restore: () => listen(port),
+    mute: () => sockets.forEach((socket) => socket.unpipe()),
     cut: () =>
       new Promise((resolve) => {
         listener.close(() => resolve());

@@ -6,6 +6,7 @@ import { createGuards } from './auth/guards';
 import type { ServerClock, ServerContext } from './context';
 import { openDatabase } from './database/database';
 import { openNotifications } from './database/notifications';
+import { dropStuckConnections } from './database/outage';
 import { createHttpServer } from './http/createHttpServer';
 import type { LogStream } from './http/logging';
 import { shutDown } from './http/shutDown';
@@ -39,6 +40,8 @@ async function openContext(app: FastifyInstance, options: ServerOptions): Promis
   const { settings, bundledCatalog, clock = { now: () => new Date() } } = options;
   const { db, pool } = await openDatabase(settings.databaseUrl, settings.databasePoolSize);
   app.addHook('onClose', () => db.destroy());
+  // Only once it is serving, since a migration may take as long as it needs.
+  app.addHook('onReady', async () => dropStuckConnections(pool, settings.databaseTimeoutMs));
   const notifications = await openNotifications(settings.databaseUrl, app.log);
   app.addHook('onClose', () => notifications.close());
   const jobs = await startJobs(pool, app.log);

@@ -13,6 +13,7 @@ export interface Limits {
 export interface Settings {
   databaseUrl: string;
   databasePoolSize: number;
+  databaseTimeoutMs: number;
   smtpUrl: string;
   mailFrom: string;
   /** An origin, with no trailing slash. */
@@ -57,6 +58,7 @@ const environmentSchema = object({
   PORT: wholeNumber(3000, 0, 65_535),
   HOST: string().default('0.0.0.0'),
   DATABASE_POOL_SIZE: wholeNumber(10, 2, 1000),
+  DATABASE_TIMEOUT_SEC: wholeNumber(30, 1, 3600),
   MAIL_FROM: string(),
   TRUSTED_PROXIES: string().test({
     message: 'TRUSTED_PROXIES must list addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
@@ -105,6 +107,7 @@ export function readSettings(environment: Environment): Settings {
   return {
     databaseUrl: values.DATABASE_URL,
     databasePoolSize: values.DATABASE_POOL_SIZE,
+    databaseTimeoutMs: values.DATABASE_TIMEOUT_SEC * 1000,
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM ?? `Pace Planner <no-reply@${publicUrl.hostname}>`,
     publicUrl: publicUrl.origin,

@@ -37,7 +37,8 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
 /** Gives every failure the one shape, and keeps the causes of ours in the log. */
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, message, retryAfterSec } = toApiError(error, request);
-  if (status >= 500) request.log.error({ err: error }, 'A request failed');
+  const hasHungUp = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+  if (status >= 500 && !hasHungUp) request.log.error({ err: error }, 'A request failed');
   if (retryAfterSec) reply.header('retry-after', retryAfterSec);
   reply.status(status).send({ error: { code, message } } satisfies ErrorReply);
 }
