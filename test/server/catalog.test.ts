@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { generatePlan } from '@pace/core/pacing/generate';
 import { readIndex } from '@pace/server/catalog/read';
 import { seedCatalog } from '@pace/server/catalog/seed';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { bundledCourse, catalogOf } from '../support/catalog';
 import { runDocumentedQuery } from '../support/maintainerDoc';
@@ -64,6 +65,22 @@ test.each([
   ['%00', 400],
 ])('the course %s is answered with %d', async (path, status) => {
   expect((await server.call('GET', `/catalog/courses/${path}`)).status).toBe(status);
+});
+
+test('a database that goes away under a request is answered with what to do', async () => {
+  const dropWaiting = sql`
+    SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event = 'relation'`;
+  await server.db.transaction().execute(async (transaction) => {
+    await sql`LOCK TABLE courses`.execute(transaction);
+    const reply = generate();
+    await expect.poll(async () => (await dropWaiting.execute(server.db)).rows).toHaveLength(1);
+    expect(await reply).toMatchObject({
+      status: 503,
+      body: { error: { message: expect.stringContaining('try again') } },
+    });
+  });
+  await expect.poll(generate).toMatchObject({ status: 200 });
 });
 
 test('a race deactivated in the console takes no plans, also after a restart', async () => {

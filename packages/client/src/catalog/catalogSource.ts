@@ -28,6 +28,7 @@ export function createCatalogSource(
   platform: HttpLink & Pick<Platform, 'sql' | 'bundledCatalog'>,
 ): CatalogSource {
   const cache = createCatalogCache(platform.sql);
+  let latestIndex: CatalogIndex | null = null;
   // On the website the bundle is itself a download, until the service worker has it.
   const bundledIndex = () => platform.bundledCatalog.loadIndex().catch(() => null);
   const bundledCourse = (slug: string) =>
@@ -40,8 +41,17 @@ export function createCatalogSource(
   }
 
   return {
-    readIndex: async () => (await cache.read<CatalogIndex>(INDEX_PATH)) ?? bundledIndex(),
-    fetchIndex: () => download(INDEX_PATH),
+    async readIndex() {
+      const index = (await cache.read<CatalogIndex>(INDEX_PATH)) ?? (await bundledIndex());
+      return (latestIndex ??= index);
+    },
+    async fetchIndex() {
+      const index = await sendRequest<CatalogIndex>(platform, { method: 'GET', path: INDEX_PATH });
+      // It seldom changes, and the same object spares a write and a redraw.
+      if (latestIndex && JSON.stringify(latestIndex) === JSON.stringify(index)) return latestIndex;
+      await cache.write(INDEX_PATH, index);
+      return (latestIndex = index);
+    },
     async readCourse(slug) {
       const stored = await cache.read<CourseData>(coursePath(slug));
       const data = stored ?? (await bundledCourse(slug));

@@ -29,7 +29,8 @@ export function searchRaces(
       const isInClass = distanceClass === null || distanceClassOf(course) === distanceClass;
       return isInClass && matchesSearch(text, query);
     });
-    return race.active && courses.length > 0 ? { ...race, courses } : [];
+    if (!race.active || courses.length === 0) return [];
+    return courses.length === race.courses.length ? race : { ...race, courses };
   });
 }
 

@@ -23,7 +23,8 @@ function Planner({ data }: { data: CourseData }): ReactElement {
   const form = usePlanForm(data);
   const isWide = useIsWide();
   const units = useUnits();
-  // The long table follows a keystroke without holding up the figures above it.
+  // The long table follows the opening and each keystroke, without holding up the answer.
+  const showsDetail = useDeferredValue(true, false);
   const tabledPlan = useDeferredValue(form.plan);
   const slab = <TargetSlab course={course} plan={form.plan} />;
   const generate = (
@@ -53,13 +54,13 @@ function Planner({ data }: { data: CourseData }): ReactElement {
             {!isWide && slab}
             <PlanFields course={course} form={form} />
             {isWide && generate}
-            <CourseCard course={course} />
+            {showsDetail && <CourseCard course={course} />}
           </>
         }
         second={
           <>
             {isWide && slab}
-            <SplitsPreview stations={course.stations} plan={tabledPlan} />
+            {showsDetail && <SplitsPreview stations={course.stations} plan={tabledPlan} />}
           </>
         }
       />

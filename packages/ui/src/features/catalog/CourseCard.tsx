@@ -1,6 +1,6 @@
 import type { Course } from '@pace/core/catalog/types';
 import { formatElapsed } from '@pace/core/time/format';
-import { formatCount, formatDistance, formatHeight } from '@pace/core/units/units';
+import { formatCount, formatDistance, formatHeight, UNKNOWN } from '@pace/core/units/units';
 import { memo } from 'react';
 import { CourseProfile } from '../../charts/CourseProfile';
 import { Card } from '../../components/Card';
@@ -31,7 +31,7 @@ export const CourseCard = memo(function CourseCard({ course }: { course: Course 
         <Stat label="Gain" value={formatHeight(course.gain_m, units)} />
         <Stat
           label="Cutoff"
-          value={cutoff_minutes === null ? 'unknown' : formatElapsed(cutoff_minutes)}
+          value={cutoff_minutes === null ? UNKNOWN : formatElapsed(cutoff_minutes)}
         />
       </StatRow>
       <CourseProfile course={course} units={units} height={130} />

@@ -1,7 +1,7 @@
 import type { CourseSummary, Race } from '@pace/core/catalog/types';
 import type { Units } from '@pace/core/plan/types';
 import { formatDistance, formatHeight } from '@pace/core/units/units';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -19,11 +19,11 @@ function describeCourse(race: Race, course: CourseSummary, units: Units): string
   return [`${course.station_count} stations`, gain, ...route].join(' · ');
 }
 
-export function RaceCard({ race }: { race: Race }): ReactElement {
+export const RaceCard = memo(function RaceCard({ race }: { race: Race }) {
   const navigation = useAppNavigation();
   const units = useUnits();
   return (
-    <Card flush testID="races.race">
+    <Card flush style={styles.card} testID="races.race">
       <Stack gap="none" style={styles.heading}>
         <Heading>{race.name}</Heading>
         <Text variant="small" tone="quiet">
@@ -47,8 +47,9 @@ export function RaceCard({ race }: { race: Race }): ReactElement {
       ))}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
   heading: { paddingHorizontal: space.lg, paddingVertical: space.md },
 });

@@ -1,8 +1,7 @@
 import { searchRaces, type DistanceClass } from '@pace/core/catalog/browse';
 import type { CatalogIndex, Race } from '@pace/core/catalog/types';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useEffect, useMemo, useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { EmptyState } from '../../components/States';
@@ -18,14 +17,6 @@ interface RaceListProps {
   distanceClass: DistanceClass | null;
 }
 
-function renderRace({ item }: { item: Race }): ReactElement {
-  return (
-    <View style={styles.cell}>
-      <RaceCard race={item} />
-    </View>
-  );
-}
-
 export const RaceList = memo(function RaceList({ index, query, distanceClass }: RaceListProps) {
   const navigation = useAppNavigation();
   const columnCount = useIsWide() ? 3 : 1;
@@ -33,8 +24,10 @@ export const RaceList = memo(function RaceList({ index, query, distanceClass }: 
     () => searchRaces(index, query, distanceClass),
     [index, query, distanceClass],
   );
-  const list = useRef<FlashListRef<Race>>(null);
-  useEffect(() => list.current?.scrollToTop({ animated: false }), [query, distanceClass]);
+  const list = useRef<FlatList<Race>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, distanceClass]);
 
   return (
     <View style={styles.frame}>
@@ -50,15 +43,21 @@ export const RaceList = memo(function RaceList({ index, query, distanceClass }: 
           testID="races.request"
         />
       </Row>
-      <FlashList
+      {/* A list that recycles its rows would shuffle the keyboard's order on the website. */}
+      <FlatList
         key={columnCount}
         ref={list}
         data={races}
-        renderItem={renderRace}
+        renderItem={({ item }) => (
+          <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+            <RaceCard race={item} />
+          </View>
+        )}
         keyExtractor={({ id }) => id}
-        masonry={columnCount > 1}
         numColumns={columnCount}
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={4}
+        maxToRenderPerBatch={4}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <EmptyState

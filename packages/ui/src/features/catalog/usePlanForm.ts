@@ -1,3 +1,4 @@
+import { newId } from '@pace/client/ids';
 import type { CourseData } from '@pace/core/catalog/types';
 import { generatePlan, type GeneratedPlan } from '@pace/core/pacing/generate';
 import { finishAtPercentile } from '@pace/core/pacing/percentiles';
@@ -12,10 +13,9 @@ import { parseDate } from '@pace/core/time/parseDate';
 import type { LocalDate } from '@pace/core/time/types';
 import { localDateAt } from '@pace/core/time/zone';
 import { useMemo, useState } from 'react';
-import { newId } from '@pace/client/ids';
 import { useAction, type Action } from '../../hooks/useAction';
 import { useAccount, useClient } from '../../hooks/useClient';
-import { useAppNavigation } from '../../navigation/routes';
+import { useOpenFromHome } from '../../navigation/useGoBack';
 
 const MEDIAN_PERCENTILE = 50;
 
@@ -38,7 +38,7 @@ export interface PlanForm {
 export function usePlanForm({ course, rows }: CourseData): PlanForm {
   const { platform, usage } = useClient();
   const { plans } = useAccount();
-  const navigation = useAppNavigation();
+  const openFromHome = useOpenFromHome();
   const [{ today, suggestedDate }] = useState(() => {
     const today = localDateAt(toInstant(platform.clock.nowMs()), course.zone);
     const date = suggestRaceDate(course.last_known_date, today);
@@ -72,10 +72,7 @@ export function usePlanForm({ course, rows }: CourseData): PlanForm {
     const content = newPlanContent(course, { ...plan, ...schedule });
     await plans.change(planId, { type: 'plan.create', course: toPlanCourse(course), content });
     usage.track('plan_created');
-    navigation.reset({
-      index: 1,
-      routes: [{ name: 'MyPlans' }, { name: 'PlanDetail', params: { planId } }],
-    });
+    openFromHome('PlanDetail', { planId });
   });
 
   return {
