@@ -2,7 +2,9 @@ import { setImmediate as settle } from 'node:timers/promises';
 import type { FeedEvents, LiveFeed } from '@pace/client/following/liveFeed';
 import { toInstant } from '@pace/core/time/instant';
 import { expect, test } from 'vitest';
+import { demoRace } from '../../dev/demoRace';
 import { createLocalLiveFeed } from '../../dev/localLiveFeed';
+import { bundledCourse } from '../support/catalog';
 import { arrive } from '../support/commands';
 import { createFollowerDevice, openFollowerApp } from '../support/followerApp';
 import { makeLivePlan } from '../support/plans';
@@ -104,4 +106,15 @@ test('a poll learns of a revoke, and then nothing more is asked', async () => {
   feed.revoke(CODE);
   await pass(120);
   expect([state(), line.pollCount]).toEqual(['missing', 2]);
+});
+
+test('the demo’s race runs to its finish by the real rules', async () => {
+  const race = demoRace(await bundledCourse('western-states-100'), '2027-01-08T12:00:00.000Z');
+  const { feed, value } = await openDashboard('working');
+  feed.share(CODE, race.beforeStart);
+  for (const { change, recorder } of race.events) feed.change(CODE, change, recorder);
+  expect(value()?.view).toMatchObject({
+    runner_name: 'Demo runner',
+    plan: { outcome: 'finished' },
+  });
 });

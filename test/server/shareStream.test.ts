@@ -1,11 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import { HEARTBEAT_INTERVAL_MS } from '@pace/core/sharing/protocol';
 import { LISTENER_NAME } from '@pace/server/database/notifications';
 import { WRONG_CODE_RULE } from '@pace/server/shares/access';
-import { sendOrDrop } from '@pace/server/shares/followerSocket';
+import { keepAlive, sendOrDrop } from '@pace/server/shares/followerSocket';
 import { sql } from 'kysely';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import {
+  afterAll,
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
 import { WebSocket, WebSocketServer } from 'ws';
 import { arrive, DELETE_DRAFT, start } from '../support/commands';
 import { createCall, startTestServer, type TestServer, type TestUser } from '../support/server';
@@ -129,15 +139,39 @@ describe('guessing', () => {
   });
 });
 
-test('a follower who has stopped reading is dropped before their views pile up', async () => {
-  const sender = new WebSocketServer({ host: '127.0.0.1', port: 0 });
-  await once(sender, 'listening');
-  const reader = new WebSocket(`ws://127.0.0.1:${(sender.address() as AddressInfo).port}`);
-  const [[socket]] = await Promise.all([once(sender, 'connection'), once(reader, 'open')]);
-  reader.pause();
-  const view = Buffer.alloc(30_000, ' ');
-  for (let count = 0; count < 1000; count++) sendOrDrop(socket, view);
-  expect(socket.readyState).not.toBe(WebSocket.OPEN);
-  reader.terminate();
-  sender.close();
+describe('a follower’s socket', () => {
+  async function connectPair() {
+    const sender = new WebSocketServer({ host: '127.0.0.1', port: 0 });
+    await once(sender, 'listening');
+    const follower = new WebSocket(`ws://127.0.0.1:${(sender.address() as AddressInfo).port}`);
+    const [[socket]] = await Promise.all([once(sender, 'connection'), once(follower, 'open')]);
+    onTestFinished(() => {
+      follower.terminate();
+      sender.close();
+    });
+    return { socket, follower };
+  }
+
+  test('gets heartbeats for as long as it answers', async () => {
+    const { socket, follower } = await connectPair();
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    onTestFinished(() => void vi.useRealTimers());
+    keepAlive(socket, server.context.clock);
+    for (let beat = 0; beat < 4; beat++) {
+      vi.advanceTimersByTime(HEARTBEAT_INTERVAL_MS);
+      const [[message]] = await Promise.all([once(follower, 'message'), once(socket, 'pong')]);
+      expect(JSON.parse(message)).toEqual({ type: 'heartbeat', server_time: expect.any(String) });
+    }
+    follower.pause();
+    vi.advanceTimersByTime(3 * HEARTBEAT_INTERVAL_MS);
+    expect(socket.readyState).not.toBe(WebSocket.OPEN);
+  });
+
+  test('is dropped before unread views pile up', async () => {
+    const { socket, follower } = await connectPair();
+    follower.pause();
+    const view = Buffer.alloc(30_000, ' ');
+    for (let count = 0; count < 1000; count++) sendOrDrop(socket, view);
+    expect(socket.readyState).not.toBe(WebSocket.OPEN);
+  });
 });

@@ -40,7 +40,8 @@ export function openCrewDesk(
   { token, follow_id }: Pick<Follow, 'token' | 'follow_id'>,
   member: () => CrewMember,
 ): CrewDesk {
-  const name = `crew-${follow_id}`;
+  // Named by the link alone, so that opening the link again always finds its unsent times.
+  const name = `crew-${token.slice(0, 8)}`;
   const db = openDeviceDatabase<PlanTables>(platform.sql, name, [planMigration]);
   const recorder = {
     ...crewRecorder(member()),

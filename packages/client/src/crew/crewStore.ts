@@ -63,11 +63,13 @@ export function createCrewStore(
     });
 
     async function passOnNews(): Promise<void> {
+      const hadNews = Boolean(store.get(newsAtom));
       const desk = await findDesk(secret);
+      const news = store.get(newsAtom);
+      if (!desk && hadNews) throw new Error('Its storage is full or switched off.');
       if (!desk) return store.set(deskAtom, { state: 'missing' });
       if (store.get(deskAtom).state !== 'ready')
         store.set(deskAtom, { state: 'ready', value: desk });
-      const news = store.get(newsAtom);
       if (news !== undefined) desk.hear(news);
     }
 
