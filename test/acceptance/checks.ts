@@ -1,4 +1,5 @@
 import type { Check } from './driver';
+import { csvExport } from './scenarios/csvExport';
 import { follower, revoke } from './scenarios/following';
 import {
   emptyStart,
@@ -19,6 +20,7 @@ export const checks: Check[] = [
   { title: 'check 7: finish', run: finish },
   { title: 'check 8: follower', run: follower },
   { title: 'check 9: revoke', run: revoke },
+  { title: 'check 10: CSV export', run: csvExport },
   { title: 'check 11: manual time validation', run: manualTimeValidation },
   { title: 'check 12: race request', run: raceRequest },
 ];
