@@ -1,6 +1,7 @@
 import { createSocketLiveFeed } from '@pace/client/following/socketLiveFeed';
 import type { Monitoring } from '@pace/client/platform/monitoring';
 import type { Platform } from '@pace/client/platform/platform';
+import { createServerLink } from '@pace/client/platform/serverLink';
 import { createHttpAuthClient } from '@pace/client/session/httpAuthClient';
 import { tokensInCookies } from '@pace/client/session/tokenKeepers';
 import { bundledCatalog } from '../../../catalog/index';
@@ -8,21 +9,21 @@ import { askBeforeClosing } from './adapters/askBeforeClosing';
 import { browserHaptics } from './adapters/haptics';
 import { createLocalStore } from './adapters/localStore';
 import { browserNetwork } from './adapters/network';
-import { browserServerLink } from './adapters/serverLink';
 import { browserSharing } from './adapters/sharing';
 import { createTabSiblings } from './adapters/siblings';
 import { createBrowserSql } from './sqlite/storage';
 
 export function createBrowserPlatform(monitoring: Monitoring): Platform {
+  const link = createServerLink(location.origin);
   return {
-    ...browserServerLink,
+    ...link,
     sql: createBrowserSql(),
     quickStore: createLocalStore('pace.quick.'),
     secrets: createLocalStore('pace.secrets.'),
     network: browserNetwork,
     siblings: createTabSiblings(),
-    auth: createHttpAuthClient(browserServerLink, tokensInCookies),
-    liveFeed: createSocketLiveFeed(browserServerLink),
+    auth: createHttpAuthClient(link, tokensInCookies),
+    liveFeed: createSocketLiveFeed(link),
     bundledCatalog,
     sharing: browserSharing,
     haptics: browserHaptics,
