@@ -68,7 +68,7 @@ export async function listPushSteps(
     const { verdicts, current } = await push(planId, batch);
     const isStillHeld = state.heldReason !== null && verdicts[0]?.verdict === 'held';
     // Storing no news would wake the other tabs, and they this one, for as long as it is held.
-    if (isStillHeld && current?.tag === asked.tag) return false;
+    if (isStillHeld && (current?.tag ?? null) === asked.tag) return false;
 
     await replica.write(async (trx, touch) => {
       if (!(await storeUnlessOvertaken(trx, asked, current))) return;

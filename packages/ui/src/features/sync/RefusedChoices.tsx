@@ -7,6 +7,7 @@ import { ConfirmDialog } from '../../components/Dialog';
 import { Row } from '../../components/Layout';
 import { ErrorNotice } from '../../components/Notice';
 import { useAction } from '../../hooks/useAction';
+import { useAccount } from '../../hooks/useClient';
 
 /** The first is the one that loses least. */
 type Labels = Partial<Record<keyof Decisions, string>>;
@@ -25,15 +26,10 @@ const LABELS_BY_REASON: Partial<Record<RefusalReason, Labels>> = {
   unseen_race: { discard: 'Keep the race' },
 };
 
-export function RefusedChoices({
-  write,
-  decisions,
-}: {
-  write: RefusedWrite;
-  decisions: Decisions;
-}): ReactElement {
+export function RefusedChoices({ write }: { write: RefusedWrite }): ReactElement {
+  const { sync } = useAccount();
   const [isConfirming, setIsConfirming] = useState(false);
-  const decide = useAction((decision: keyof Decisions) => decisions[decision](write));
+  const decide = useAction((decision: keyof Decisions) => sync[decision](write));
   const labels = LABELS_BY_REASON[write.refusal.reason] ?? USUAL_LABELS;
   const holdsTimes = write.commands.some(({ type }) => type === 'record.add');
 
@@ -63,7 +59,7 @@ export function RefusedChoices({
           title="Discard recorded times?"
           message="They are on this device alone, and cannot be brought back."
           confirmLabel="Discard"
-          onConfirm={() => decisions.discard(write)}
+          onConfirm={() => sync.discard(write)}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -1,5 +1,3 @@
-import type { PlanStore } from '@pace/client/plans/types';
-import type { Sync } from '@pace/client/sync/types';
 import type { CommandOf } from '@pace/core/sync/commands';
 import type { RefusedWrite } from '@pace/core/sync/retry';
 import { useAtomValue } from 'jotai';
@@ -8,26 +6,21 @@ import { StyleSheet } from 'react-native';
 import { Card, Rule } from '../../components/Card';
 import { Stack } from '../../components/Layout';
 import { Heading, Text } from '../../components/Text';
+import { useAccount } from '../../hooks/useClient';
 import { space } from '../../theme/tokens';
 import { DifferenceTable } from './DifferenceTable';
 import { RefusedChoices } from './RefusedChoices';
 import { describeCommand } from './wording';
 
-interface Stores {
-  sync: Sync;
-  /** To set a refused edit beside the saved plan. A crew link makes no edits. */
-  plans?: PlanStore;
-}
-
-function BothVersions({ edit, plans }: { edit: CommandOf<'plan.edit'>; plans: PlanStore }) {
-  const saved = useAtomValue(plans.planAtom(edit.plan_id));
+function BothVersions({ edit }: { edit: CommandOf<'plan.edit'> }) {
+  const saved = useAtomValue(useAccount().plans.planAtom(edit.plan_id));
   if (saved.state === 'ready')
     return <DifferenceTable mine={edit.content} saved={saved.value.plan} />;
   if (saved.state === 'loading') return null;
   return <Text style={styles.padded}>The saved plan has been deleted since.</Text>;
 }
 
-function RefusedCard({ write, sync, plans }: Stores & { write: RefusedWrite }) {
+function RefusedCard({ write }: { write: RefusedWrite }) {
   const { commands, refusal, seenPlan } = write;
   const [first] = commands;
   const hasSavedVersion = first?.type === 'plan.edit' && refusal.reason !== 'plan_gone';
@@ -43,8 +36,8 @@ function RefusedCard({ write, sync, plans }: Stores & { write: RefusedWrite }) {
         </Text>
       </Stack>
       <Rule />
-      {plans && hasSavedVersion ? (
-        <BothVersions edit={first} plans={plans} />
+      {hasSavedVersion ? (
+        <BothVersions edit={first} />
       ) : (
         <Stack gap="xs" style={styles.padded}>
           <Text variant="label" tone="quiet">
@@ -59,19 +52,19 @@ function RefusedCard({ write, sync, plans }: Stores & { write: RefusedWrite }) {
       )}
       <Rule />
       <Stack style={styles.padded}>
-        <RefusedChoices write={write} decisions={sync} />
+        <RefusedChoices write={write} />
       </Stack>
     </Card>
   );
 }
 
 /** Every write that the server refused: what it was, why, and what can be done about it. */
-export function RefusedList(stores: Stores): ReactElement {
-  const writes = useAtomValue(stores.sync.refusedAtom);
+export function RefusedList(): ReactElement {
+  const writes = useAtomValue(useAccount().sync.refusedAtom);
   return (
     <>
       {writes.map((write) => (
-        <RefusedCard key={write.id} write={write} {...stores} />
+        <RefusedCard key={write.id} write={write} />
       ))}
     </>
   );

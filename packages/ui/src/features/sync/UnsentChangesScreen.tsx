@@ -33,7 +33,7 @@ function NothingToDecide({ hasQueue }: { hasQueue: boolean }) {
 export default function UnsentChangesScreen({
   navigation,
 }: ScreenProps<'UnsentChanges'>): ReactElement {
-  const { plans, sync } = useAccount();
+  const { sync } = useAccount();
   const { attentionCount, queuedCount } = useAtomValue(sync.statusAtom);
   return (
     <Screen
@@ -43,7 +43,7 @@ export default function UnsentChangesScreen({
       testID="changes"
     >
       <HeldRaces />
-      <RefusedList sync={sync} plans={plans} />
+      <RefusedList />
       {attentionCount === 0 && <NothingToDecide hasQueue={queuedCount > 0} />}
     </Screen>
   );
