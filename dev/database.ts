@@ -6,11 +6,17 @@ import pg from 'pg';
 const SOCKET_DIRS = ['/var/run/postgresql', '/tmp'];
 const NO_SUCH_DATABASE = '3D000';
 
-/** The local PostgreSQL, as the OS user. `$USER` may be unset, so the system is asked. */
-export function localDatabaseUrl(name: string): string {
+function localDatabaseUrl(name: string): string {
   const socketDir = SOCKET_DIRS.find((dir) => existsSync(`${dir}/.s.PGSQL.5432`));
-  const host = encodeURIComponent(socketDir ?? 'localhost');
-  return `postgres://${encodeURIComponent(userInfo().username)}@${host}/${name}`;
+  return `postgres://${encodeURIComponent(socketDir ?? 'localhost')}/${name}`;
+}
+
+/** DATABASE_URL, or else the local PostgreSQL; as the OS user, unless another is named. */
+export function chooseDatabaseUrl(localName: string): string {
+  const url = process.env.DATABASE_URL || localDatabaseUrl(localName);
+  // pg reads `$USER`, which may be unset.
+  const { user = userInfo().username } = new pg.Client(url);
+  return `${url}${url.includes('?') ? '&' : '?'}user=${encodeURIComponent(user)}`;
 }
 
 /** Another database on the same server. */

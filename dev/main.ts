@@ -2,7 +2,7 @@ import { runUntilStopped } from '@pace/server/process';
 import { startServer } from '@pace/server/server';
 import { readSettings, SetupError } from '@pace/server/settings';
 import { bundledCatalog } from '../catalog/index';
-import { createDatabaseIfMissing, localDatabaseUrl } from './database';
+import { createDatabaseIfMissing, chooseDatabaseUrl } from './database';
 import { DEMO_PATH, serveDemo } from './demo';
 import { startMailCatcher, type CaughtMail } from './mailCatcher';
 import { serveDevWebsite } from './website';
@@ -24,7 +24,7 @@ await runUntilStopped(async () => {
     LOG_LEVEL: 'warn',
     ...process.env,
     PUBLIC_URL: process.env.PUBLIC_URL || 'http://localhost',
-    DATABASE_URL: process.env.DATABASE_URL || localDatabaseUrl('pace_planner'),
+    DATABASE_URL: chooseDatabaseUrl('pace_planner'),
     SMTP_URL: mailCatcher.smtpUrl,
   });
   await createDatabaseIfMissing(settings.databaseUrl).catch(explainDatabaseFault);

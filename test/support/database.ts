@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { localDatabaseUrl, runStatement, withDatabaseName } from '../../dev/database';
+import { chooseDatabaseUrl, runStatement, withDatabaseName } from '../../dev/database';
 
 export interface ScratchDatabase {
   url: string;
@@ -8,7 +8,7 @@ export interface ScratchDatabase {
 
 /** An empty database beside the one that DATABASE_URL names, or on the local PostgreSQL. */
 export async function createScratchDatabase(): Promise<ScratchDatabase> {
-  const adminUrl = process.env.DATABASE_URL || localDatabaseUrl('postgres');
+  const adminUrl = chooseDatabaseUrl('postgres');
   const name = `pace_test_${randomBytes(6).toString('hex')}`;
   await runStatement(adminUrl, `CREATE DATABASE ${name}`);
   return {
