@@ -8,14 +8,22 @@ import { driveTab } from './tab';
 export const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1280, height: 800 };
 
-/** Chromium logs every refused or unreachable request, however well the app takes it. */
-const NETWORK_REMARK =
-  /^Failed to load resource: (net::|.* status of 4\d\d)|^WebSocket connection|when fetching the script/;
+/** Chromium logs these however well the app takes them. */
+const BROWSER_REMARKS = [
+  /^Failed to load resource: (net::|.* status of 4\d\d)/,
+  /^WebSocket connection to /,
+  /when fetching the script\.$/,
+  /^The Cross-Origin-Opener-Policy header has been ignored/,
+];
 
 export interface DeviceOptions extends BrowserContextOptions {
   baseURL: string;
   /** Other local servers that the browser may reach. */
   alsoReaches?: string[];
+}
+
+export interface ContextMaker {
+  newContext(options: BrowserContextOptions): Promise<BrowserContext>;
 }
 
 export type BrowserDevice = Awaited<ReturnType<typeof openBrowserDevice>>;
@@ -25,7 +33,8 @@ function collectConsoleErrors(context: BrowserContext) {
   context.on('weberror', (event) => errors.push(String(event.error().stack)));
   context.on('console', (message) => {
     const text = message.text();
-    if (message.type() === 'error' && !NETWORK_REMARK.test(text)) errors.push(text);
+    const isRemark = BROWSER_REMARKS.some((remark) => remark.test(text));
+    if (message.type() === 'error' && !isRemark) errors.push(text);
   });
   return errors;
 }
@@ -44,7 +53,7 @@ const PAGE_SETUP = `if (location.protocol === 'http:') {
 
 /** One browser profile, on a network that can be cut and with a clock that can be moved on. */
 export async function openBrowserDevice(
-  browser: { newContext(options: BrowserContextOptions): Promise<BrowserContext> },
+  browser: ContextMaker,
   { alsoReaches = [], ...options }: DeviceOptions,
 ) {
   const cable = await layCable([options.baseURL, ...alsoReaches]);

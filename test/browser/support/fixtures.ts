@@ -2,13 +2,18 @@ import { staticWebsite } from '@pace/server/website/staticWebsite';
 import { test as base, expect } from '@playwright/test';
 import { bundledCatalog } from '../../../catalog/index';
 import { startTestServer, type TestServer, type TestUser } from '../../support/server';
-import { openBrowserDevice, type BrowserDevice, type DeviceOptions } from './device';
+import {
+  openBrowserDevice,
+  type BrowserDevice,
+  type ContextMaker,
+  type DeviceOptions,
+} from './device';
 
 export { expect };
 
 interface Fixtures {
   /** Opens another browser profile. An error in any device's console fails the test. */
-  openDevice(options?: Partial<DeviceOptions>): Promise<BrowserDevice>;
+  openDevice(options?: Partial<DeviceOptions>, profile?: ContextMaker): Promise<BrowserDevice>;
   /** Signed out, with no page loaded yet. */
   device: BrowserDevice;
   /** A new account on the server. */
@@ -33,8 +38,8 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
 
   async openDevice({ browser, server }, use) {
     const devices: BrowserDevice[] = [];
-    await use(async (options) => {
-      const device = await openBrowserDevice(browser, { baseURL: server.url, ...options });
+    await use(async (options, profile = browser) => {
+      const device = await openBrowserDevice(profile, { baseURL: server.url, ...options });
       devices.push(device);
       return device;
     });

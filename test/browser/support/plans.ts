@@ -72,3 +72,10 @@ export function runRace(user: TestUser, plan: Plan, race: RaceSoFar) {
   const start: PlanChange = { type: 'race.start', started_at, gun_at: started_at };
   return changePlan(user, plan.id, start, ...arrivals, ...end);
 }
+
+/** Makes both of a plan's links. */
+export async function makeLinks(user: TestUser, plan: Plan) {
+  await user.call('PUT', `/plans/${plan.id}/links/follow`);
+  const { body } = await user.call('PUT', `/plans/${plan.id}/links/crew`);
+  return body as { code: string; crew_secret: string };
+}

@@ -11,6 +11,8 @@ function textInside(element: Element) {
   return isField ? element.value : parts.join('').replace(/\s+/g, ' ').trim();
 }
 
+export type Tab = ReturnType<typeof driveTab>;
+
 /** The acceptance driver's gestures, on one tab. */
 export function driveTab(page: Page) {
   // The screens under the top one stay in the page, hidden.
