@@ -77,6 +77,13 @@ describe('a typed target', () => {
     });
   });
 
+  test('cannot be longer than a plan can hold', () => {
+    const days = finishPercentileTable([yearOf([4000, 9000])]);
+    expect(readTarget(days, 'percentile', '50')).toMatchObject({
+      message: 'Choose a target of at most 99:59.',
+    });
+  });
+
   test('is not faulted halfway through', () => {
     const texts = ['1', '2', '280', '9:00', '35'];
     expect(texts.filter((text) => mayBecomeTarget(table, 'time', text))).toEqual(['1', '2', '280']);

@@ -14,7 +14,7 @@ const { course, rows } = await bundledCourse(SLUG);
 let server: TestServer;
 
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ env: { LOG_LEVEL: 'silent' } });
   await Promise.all([seedCatalog(server.db, bundle), seedCatalog(server.db, bundle)]);
 });
 afterAll(() => server.close());

@@ -109,6 +109,23 @@ test('an inactive race stays so when it is imported again, even under another na
   ]);
 });
 
+test('heights from a GPS track are stored in whole metres', async () => {
+  const dir = await writeMadeUpCourse(scratchDir, {
+    slug: 'hilly',
+    stations: [
+      ['Mill', 30],
+      ['Finish', 70],
+    ],
+  });
+  await writeFile(join(dir, 'stations.csv'), 'name,cum_km,seg_gain_m\nMill,30,410.6\nFinish,70,0');
+  await importCourse(server.db, dir);
+  expect((await served('hilly')).course.gain_m).toBe(411);
+});
+
+test('a folder whose name would break an address is refused', async () => {
+  await expect(load({ slug: 'race#2' })).rejects.toThrow('Name the folder');
+});
+
 test('a failure at the last write leaves the course as it was', async () => {
   await load({ slug: 'whole' });
   const before = await served('whole');

@@ -12,7 +12,7 @@ export interface MadeUpCourse {
   extraRows?: string[];
 }
 
-export const MADE_UP_STATIONS: [string, number][] = [
+const MADE_UP_STATIONS: [string, number][] = [
   ['Twin Lakes', 20],
   ['Hope Pass', 40],
   ['Twin Lakes', 60],

@@ -7,7 +7,7 @@ import { finishPercentileTable } from '@pace/core/pacing/percentiles';
 import { toPlanCourse } from '@pace/core/plan/create';
 import { planCourseSchema } from '@pace/core/plan/schemas';
 import { InputError } from '../results/inputError';
-import type { CourseFolder } from '../results/types';
+import type { CourseFolder, CourseStation } from '../results/types';
 import { validate } from '../results/validation';
 import { courseId, raceId, stationIds, type KnownStation } from './ids';
 import { describeZone } from './raceZone';
@@ -16,6 +16,21 @@ import { withRevision } from './revision';
 export interface BuiltCourse extends CourseData {
   rowYears: number[];
   setAside: SetAsideTime[];
+}
+
+/** The slug goes into addresses and into the bundle's import paths. */
+const SLUG = /^[\p{L}\p{M}\p{N}_. -]{1,80}$/u;
+const SLUG_HELP = 'Name the folder with at most 80 letters, digits and dashes, such as bear-100.';
+
+function toStation(id: string, { aliases, ...station }: CourseStation): Station {
+  const whole = (metres: number | null) => (metres === null ? null : Math.round(metres));
+  return {
+    ...station,
+    id,
+    seg_gain_m: whole(station.seg_gain_m),
+    seg_loss_m: whole(station.seg_loss_m),
+    elevation_m: whole(station.elevation_m),
+  };
 }
 
 function totalGainM(stations: Station[]): number | null {
@@ -47,11 +62,9 @@ function refuseUnplannable(course: Course): void {
 /** Everything that the catalog holds about a course, worked out from its folder. */
 export function buildCourse(folder: CourseFolder, knownStations: KnownStation[]): BuiltCourse {
   const { slug, facts } = folder;
+  if (!SLUG.test(slug)) throw new InputError(SLUG_HELP);
   const ids = stationIds(slug, folder.stations, knownStations);
-  const stations = folder.stations.map(({ aliases, ...station }, at) => ({
-    id: ids[at]!,
-    ...station,
-  }));
+  const stations = folder.stations.map((station, at) => toStation(ids[at]!, station));
   const { years, setAside } = keepBelievableTimes(stations, folder.results);
   const { rows, rowYears } = toFinisherRows(years);
   refuseThinResults(rows);

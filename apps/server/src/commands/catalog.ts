@@ -60,7 +60,7 @@ program
   .action(async (file: string, options: { course: string }) => {
     const course = await readCourseDefinition(options.course);
     const { runners, remarks } = await readResultsFile(file, course);
-    for (const remark of remarks) console.error(remark);
+    for (const remark of [...course.remarks, ...remarks]) console.error(remark);
     process.stdout.write(formatResultsCsv(runners, course.stations));
   });
 

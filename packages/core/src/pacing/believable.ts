@@ -3,7 +3,7 @@ import type { RunnerResult, Station, YearResults } from '../catalog/types';
 import { faultBetween, longestPossibleChain, type OrderFault, type Sighting } from './timeChain';
 
 /** How far a finisher's share of their finish time may lie from the field's median share. */
-export const MAX_SHARE_GAP = 0.2;
+const MAX_SHARE_GAP = 0.2;
 
 /** Bounds the times that nothing later can contradict: a finish, and a dropped runner's last. */
 export const MAX_MEDIAN_FINISHES = 4;

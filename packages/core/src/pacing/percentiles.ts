@@ -12,7 +12,7 @@ export interface TargetRange {
 }
 
 /** How many of the race's finishers each of a year's rows counts for. */
-export function rowWeight({ coverage, finishers_in_race, runners }: YearResults): number {
+function rowWeight({ coverage, finishers_in_race, runners }: YearResults): number {
   if (coverage !== 'sample') return 1;
   const rowCount = runners.filter(({ finish_min }) => finish_min !== null).length;
   return Math.max(1, finishers_in_race / rowCount);

@@ -1,8 +1,14 @@
+import { PLAN_LIMITS } from '../plan/limits';
 import type { PlanMode } from '../plan/types';
 import { formatElapsed } from '../time/format';
 import { accept, refuse, tidyTyped, type Parsed } from '../time/parsed';
 import { parseTarget } from '../time/parseDuration';
-import { MAX_TARGET_PERCENTILE, MIN_TARGET_PERCENTILE, targetRange } from './percentiles';
+import {
+  finishAtPercentile,
+  MAX_TARGET_PERCENTILE,
+  MIN_TARGET_PERCENTILE,
+  targetRange,
+} from './percentiles';
 
 export interface PlanTarget {
   mode: PlanMode;
@@ -13,16 +19,22 @@ export interface PlanTarget {
 const PERCENTILE_HELP = 'Give a whole percentile from 1 to 99. 10 is faster than 90% of finishers.';
 const TYPED_PERCENTILE = /^(?:top ?)?(\d{1,3})(?:[.,]0*)? ?(?:%|st|nd|rd|th)?$/;
 
+function finishProblem(tableMin: number[], finishMin: number): string | null {
+  const { fastestMin, slowestMin } = targetRange(tableMin);
+  if (finishMin < fastestMin || finishMin > slowestMin) {
+    const range = `${formatElapsed(fastestMin)} to ${formatElapsed(slowestMin)}`;
+    return `Choose a finish time from ${range}, the range of this course’s past finishers.`;
+  }
+  const longest = formatElapsed(PLAN_LIMITS.finishMin);
+  return finishMin > PLAN_LIMITS.finishMin ? `Choose a target of at most ${longest}.` : null;
+}
+
 /** Why no plan can be made for the target, in words for the runner, or `null` if one can. */
 export function targetProblem(tableMin: number[], { mode, value }: PlanTarget): string | null {
-  if (mode === 'percentile') {
-    const isInRange = value >= MIN_TARGET_PERCENTILE && value <= MAX_TARGET_PERCENTILE;
-    return Number.isInteger(value) && isInRange ? null : PERCENTILE_HELP;
-  }
-  const { fastestMin, slowestMin } = targetRange(tableMin);
-  if (value >= fastestMin && value <= slowestMin) return null;
-  const range = `${formatElapsed(fastestMin)} to ${formatElapsed(slowestMin)}`;
-  return `Choose a finish time from ${range}, the range of this course’s past finishers.`;
+  if (mode === 'time') return finishProblem(tableMin, value);
+  const isInRange = value >= MIN_TARGET_PERCENTILE && value <= MAX_TARGET_PERCENTILE;
+  if (!Number.isInteger(value) || !isInRange) return PERCENTILE_HELP;
+  return finishProblem(tableMin, finishAtPercentile(tableMin, value));
 }
 
 function parsePercentile(text: string): Parsed<number> {
