@@ -1,6 +1,7 @@
 import type { PlanRow } from '../plan/table';
 import { crewRows } from '../race/outlook';
 import type { Markup } from './markup';
+import { PAGE_MARGIN_MM } from './paper';
 import type { Paper } from './types';
 
 /** What the rows may spend on padding, on Letter, which is the shorter paper. */
@@ -14,7 +15,7 @@ export function printStyles(paper: Paper, rows: PlanRow[]): Markup {
   const paddingMm = Math.min(MOST_PADDING_MM, PADDING_BUDGET_MM / (2 * rows.length)).toFixed(2);
   const crewRowMm = Math.min(TALLEST_CREW_ROW_MM, Math.floor(CREW_ROWS_MM / crewRows(rows).length));
   const source = `
-@page { size: ${paper}; margin: 12mm; }
+@page { size: ${paper}; margin: ${PAGE_MARGIN_MM}mm; }
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { margin: 0; color: #000; background: #fff; font: 9.5pt/1.2 Helvetica, Roboto, Arial, sans-serif; font-variant-numeric: tabular-nums; }
 header { display: flex; justify-content: space-between; gap: 6mm; margin-bottom: 3mm; overflow-wrap: anywhere; }

@@ -1,0 +1,6 @@
+import type { Haptics } from '@pace/client/platform/device';
+import { trigger } from 'react-native-haptic-feedback';
+
+export const phoneHaptics: Haptics = {
+  tick: () => trigger('notificationSuccess', { enableVibrateFallback: true }),
+};
