@@ -1,5 +1,25 @@
 /* Each weight is a family of its own, under the name that phones know it by. */
 
+/* Until Barlow arrives the browser would fall back on a serif. */
+@font-face {
+  font-family: 'Barlow-Regular';
+  src: local('Roboto'), local('Helvetica Neue'), local('Arial'), local('Liberation Sans');
+}
+
+@font-face {
+  font-family: 'Barlow-SemiBold';
+  src:
+    local('Roboto Bold'), local('Helvetica Neue Bold'), local('Arial Bold'),
+    local('Liberation Sans Bold');
+}
+
+@font-face {
+  font-family: 'BarlowSemiCondensed-Bold';
+  src:
+    local('Roboto Bold'), local('Helvetica Neue Bold'), local('Arial Bold'),
+    local('Liberation Sans Bold');
+}
+
 @font-face {
   font-family: 'Barlow-Regular';
   font-display: swap;

@@ -35,7 +35,7 @@ export const RUNNER_TOUR: Stop[] = [
     shows: 'result.time',
   },
   { screen: 'ChooseRace', taps: [BACK, 'plans.filter.plans', 'plans.build'], shows: 'races.race' },
-  { screen: 'BuildPlan', taps: ['races.course.bear-100'], shows: 'build.chart' },
+  { screen: 'BuildPlan', taps: ['races.course.berlin-100-meilen-cw'], shows: 'build.chart' },
   { screen: 'RequestRace', taps: [BACK, 'races.request'], shows: 'request.submit' },
 ];
 
