@@ -44,6 +44,25 @@ test('My Plans leads with the live race, and deletes any other plan after asking
   await expect(find('plan.openResult')).toBeVisible();
 });
 
+test('a long list keeps its place, and draws no more rows, while a plan is open', async ({
+  runner,
+  user,
+}) => {
+  const { page, find, tap } = runner;
+  for (let number = 1; number <= 30; number++) {
+    await savePlan(user, { ...WESTERN_STATES, name: `Plan ${number}` });
+  }
+  await page.goto('/');
+  const list = find('plans.screen.scroll');
+  await expect.poll(() => list.evaluate(({ scrollHeight }) => scrollHeight)).toBeGreaterThan(3500);
+  await list.evaluate((element) => (element.scrollTop = 1500));
+  await runner.tapText('Plan 16');
+  await runner.waitFor('plan.summary');
+  expect(await page.getByTestId('plans.row').count()).toBeLessThan(20);
+  await tap('screen.back');
+  await expect(find('plans.row').filter({ hasText: 'Plan 16' })).toBeInViewport();
+});
+
 test('arrivals follow each keystroke, and leaving asks before an edit is lost', async ({
   runner,
   user,

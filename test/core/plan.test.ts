@@ -1,4 +1,9 @@
 import { contentOf, duplicateContent, newPlanContent } from '@pace/core/plan/create';
+import {
+  describeMissedCutoffs,
+  describeStanding,
+  leavesAfterCutoff,
+} from '@pace/core/plan/describe';
 import { planContentSchema, planCourseSchema, splitsMatchCourse } from '@pace/core/plan/schemas';
 import { summarizePlan } from '@pace/core/plan/summary';
 import {
@@ -76,6 +81,19 @@ describe('the table', () => {
     expect(formatCutoffMargin(tightest.marginMin)).toBe('12 min over cutoff');
   });
 
+  test.each([
+    [60, null],
+    [72, 'This plan is over the cutoff by 12 min at Mill, Upper.'],
+    [100, 'This plan is over the cutoff at 3 stations, by up to 40 min at Mill, Upper.'],
+  ])('warns as it should of a start %d minutes after the gun', (wave_delay_min, warning) => {
+    expect(describeMissedCutoffs(planTable(makePlan({ wave_delay_min })).rows)).toBe(warning);
+  });
+
+  test('flags a stop that runs past the cutoff', () => {
+    const { rows } = planTable(makePlan({ splits: splits.map((s) => ({ ...s, stop_min: 90 })) }));
+    expect(rows.filter(leavesAfterCutoff).map((row) => row.station.name)).toEqual(['Mill, Upper']);
+  });
+
   test('a stop gives a leave-by time and moves no arrival', () => {
     const { rows } = planTable(makePlan({ splits: splits.map((s) => ({ ...s, stop_min: 10 })) }));
     expect(rows[0]!.leaveBy).toBe('2027-06-26T15:10:00.000Z');
@@ -89,6 +107,15 @@ describe('the table', () => {
     expect(formatPlanClock(table.rows[5]!.cutoff!.at, table)).toBe('Sun 11:00');
     expect(planTable(makeLivePlan([200, 500, 850, 1200], fast)).needsWeekday).toBe(true);
   });
+});
+
+test.each([
+  [899, 'Faster than any finisher'],
+  [990, 'Top 10%'],
+  [1801, 'Slower than any finisher'],
+])('a plan edited to %d minutes stands as "%s"', (finishMin, standing) => {
+  const plan = makePlan({ target_percentile: 87, splits: arriving(1, 2, 3, 4, 5, finishMin) });
+  expect(describeStanding(plan)).toBe(standing);
 });
 
 test('a finish is summarized with its time and percentile, and a DNF with neither', () => {

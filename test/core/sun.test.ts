@@ -1,3 +1,4 @@
+import { headlampCalls } from '@pace/core/plan/describe';
 import { formatPlanClock, planTable } from '@pace/core/plan/table';
 import { daylightBetween } from '@pace/core/sun/daylight';
 import { expect, test } from 'vitest';
@@ -20,6 +21,10 @@ test('an evening start in the Alps runs into a second night', () => {
   ]);
   expect(table.rows.map((row) => row.isDark)).toEqual([true, true, false, false, false, true]);
   expect(table.darkness?.events.map((event) => event.nextIndex)).toEqual([0, 2, 5]);
+  expect(headlampCalls(table)).toEqual([
+    { from: 'the start', reason: expect.stringMatching(/^Sunset Fri .+, sunrise Sat/) },
+    { from: 'Mill, Upper', reason: expect.stringMatching(/^Sunset Sat .+, dark to the finish$/) },
+  ]);
   const nightKms = table.darkness?.nights.map(({ fromKm, toKm }) => [fromKm, toKm].map(Math.round));
   expect(nightKms).toEqual([
     [16, 76],
@@ -39,6 +44,7 @@ test('June in the southern hemisphere, far east of Greenwich, has a long night',
     expect.stringMatching(/^sunrise Sun 07:0\d$/),
   ]);
   expect(table.darkness).toMatchObject({ startsDark: true, nights: [{ fromKm: 0 }, {}] });
+  expect(headlampCalls(table).map(({ from }) => from)).toEqual(['the start', 'Twin Lakes']);
 });
 
 test('a course with no position says nothing about darkness', () => {

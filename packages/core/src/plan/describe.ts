@@ -45,17 +45,15 @@ export interface HeadlampCall {
 export function headlampCalls(table: PlanTable): HeadlampCall[] {
   if (!table.darkness) return [];
   const { startsDark, events } = table.darkness;
-  const untilLight = (index: number): string => {
-    const sunrise = events[index];
-    return sunrise ? `sunrise at ${formatPlanClock(sunrise.at, table)}` : 'the finish';
+  const callFor = (from: string, dusk: string, sunriseIndex: number): HeadlampCall => {
+    const sunrise = events[sunriseIndex];
+    const dawn = sunrise ? `sunrise ${formatPlanClock(sunrise.at, table)}` : 'dark to the finish';
+    return { from, reason: `${dusk}, ${dawn}` };
   };
   const calls = events.flatMap(({ kind, at, nextIndex }, index) => {
     if (kind !== 'sunset') return [];
     const from = table.rows[nextIndex - 1]?.station.name ?? 'the start';
-    const sunset = formatPlanClock(at, table);
-    return [{ from, reason: `Dark from sunset at ${sunset} until ${untilLight(index + 1)}` }];
+    return [callFor(from, `Sunset ${formatPlanClock(at, table)}`, index + 1)];
   });
-  return startsDark
-    ? [{ from: 'the start', reason: `Dark until ${untilLight(0)}` }, ...calls]
-    : calls;
+  return startsDark ? [callFor('the start', 'Dark at the gun', 0), ...calls] : calls;
 }

@@ -3,6 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Row } from '../../components/Layout';
 import { space } from '../../theme/tokens';
 
+const LEAST_WIDTH = 340;
+
 interface PanesProps {
   answer: ReactNode;
   table: ReactNode;
@@ -20,7 +22,7 @@ export function Panes({ answer, table }: PanesProps): ReactElement {
 
 function Pane({ share, children }: { share: number; children: ReactNode }): ReactElement {
   return (
-    <View style={{ flex: share }}>
+    <View style={{ flex: share, minWidth: LEAST_WIDTH }}>
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"

@@ -3,7 +3,7 @@ import type { PlanTable } from '@pace/core/plan/table';
 import type { Plan } from '@pace/core/plan/types';
 import { raceProgress, type RaceProgress } from '@pace/core/race/progress';
 import { formatCount } from '@pace/core/units/units';
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -31,8 +31,10 @@ function PlanDetail({ plan }: { plan: Plan }): ReactElement {
   const isWide = useIsWide();
   const progress = useMemo(() => raceProgress(plan), [plan]);
   const overview = <PlanOverview progress={progress} />;
-  const table = <SplitsTable planId={plan.id} table={progress} />;
-  const background = <PlanBackground plan={plan} table={progress} />;
+  // The answer is painted first, and the long table straight after it.
+  const hasPainted = useDeferredValue(true, false);
+  const table = hasPainted && <SplitsTable planId={plan.id} table={progress} />;
+  const background = hasPainted && <PlanBackground plan={plan} table={progress} />;
   return (
     <Screen
       scroll={!isWide}

@@ -3,7 +3,7 @@ import type { RaceProgress } from '@pace/core/race/progress';
 import { formatElapsed } from '@pace/core/time/format';
 import type { ParseFailure } from '@pace/core/time/parsed';
 import { formatDistance, formatPace } from '@pace/core/units/units';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { Card } from '../../../components/Card';
 import { Stack } from '../../../components/Layout';
 import { Table, TableRow, type TableColumn } from '../../../components/Table';
@@ -18,6 +18,9 @@ const COLUMNS: TableColumn[] = [
   { title: 'Segment', flex: 1 },
   { title: 'Arrival', flex: 1.15, align: 'right' },
 ];
+
+/** About a screenful. The rest follow straight after, so the tap is answered sooner. */
+const FIRST_PAINT_ROWS = 8;
 
 interface SegmentsTableProps {
   progress: RaceProgress;
@@ -36,6 +39,7 @@ export function SegmentsTable({
   const reachedIndex = progress.last?.index ?? -1;
   // A segment that was being typed when its check-in synced stays in sight, so it can be mended.
   const rows = progress.rows.filter(({ index }) => index > reachedIndex || texts.has(index));
+  const paintedCount = useDeferredValue(Infinity, FIRST_PAINT_ROWS);
   return (
     <Stack gap="sm">
       <Text variant="small" tone="quiet">
@@ -44,7 +48,7 @@ export function SegmentsTable({
       </Text>
       <Card flush>
         <Table label="Segments" columns={COLUMNS}>
-          {rows.map(({ index, station, cutoff, ...row }) => (
+          {rows.slice(0, paintedCount).map(({ index, station, cutoff, ...row }) => (
             <SegmentRow
               key={station.id}
               index={index}

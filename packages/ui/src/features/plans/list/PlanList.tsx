@@ -1,8 +1,9 @@
 import type { PlanSummary } from '@pace/core/plan/types';
 import { addMinutes, MS_PER_MIN, toInstant } from '@pace/core/time/instant';
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Activity, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Button } from '../../../components/Button';
 import { Slab } from '../../../components/Card';
@@ -29,20 +30,31 @@ export function PlanList({ plans, empty }: PlanListProps): ReactElement {
   const live = plans.find((plan) => plan.status === 'live');
   return (
     <GestureHandlerRootView>
-      <FlashList
-        data={plans}
-        keyExtractor={(plan) => plan.id}
-        renderItem={({ item }) => (
-          <PlanListRow plan={item} now={thisMinute} onDelete={setDeleting} />
-        )}
-        ListHeaderComponent={live && <LiveRace plan={live} />}
-        ListEmptyComponent={empty}
-        maintainVisibleContentPosition={KEEP_POSITION}
-        testID="plans.screen.scroll"
-      />
+      <PausedWhileCovered>
+        <FlashList
+          data={plans}
+          keyExtractor={(plan) => plan.id}
+          renderItem={({ item }) => (
+            <PlanListRow plan={item} now={thisMinute} onDelete={setDeleting} />
+          )}
+          ListHeaderComponent={live && <LiveRace plan={live} />}
+          ListEmptyComponent={empty}
+          maintainVisibleContentPosition={KEEP_POSITION}
+          testID="plans.screen.scroll"
+        />
+      </PausedWhileCovered>
       {deleting && <DeletePlanDialog plan={deleting} onClose={() => setDeleting(null)} />}
     </GestureHandlerRootView>
   );
+}
+
+/**
+ * In a browser a covered screen measures nothing, so the list would take its rows for zero high,
+ * draw every one of them and lose its place.
+ */
+function PausedWhileCovered({ children }: { children: ReactNode }): ReactElement {
+  const isPaused = !useIsFocused() && Platform.OS === 'web';
+  return <Activity mode={isPaused ? 'hidden' : 'visible'}>{children}</Activity>;
 }
 
 function LiveRace({ plan }: { plan: PlanSummary }): ReactElement {
