@@ -10,11 +10,17 @@ const RECENT_LEGS = [0, 1, 2, 3, 4];
 /** A leg counts as at most this much off the runner's pace, so that a nap or a bad tap weighs little. */
 const LEG_LIMIT = 0.15;
 
+/** What the latest leg lies beyond that has a weight of its own: a sleep is often won back. */
+const EXCESS_LIMIT = 0.6;
+
+const LEG_UNIT = 0.01;
+
 /** What a stored 1 stands for, feature by feature. Leg features are small, so they need fewer digits. */
 export const WEIGHT_UNITS = [
   ...PLACE_KNOTS.map(() => THOUSANDTH),
-  ...RECENT_LEGS.map(() => 0.01),
-  0.01,
+  ...RECENT_LEGS.map(() => LEG_UNIT),
+  LEG_UNIT,
+  LEG_UNIT,
 ];
 
 /** How a runner is going on reaching a station. */
@@ -23,12 +29,16 @@ export interface Form {
   slowness: number;
   /** From 0 at the front of the field to 1 at the back. */
   place: number;
-  /** The share of each place knot, the recent legs (latest first), and the latest leg by place. */
+  /** The share of each place knot, the recent legs (latest first), then two more views of the latest. */
   features: number[];
   /** From 0 when the recent legs were all at the runner's overall pace, to 1. */
   unevenness: number;
   /** How far outside the knots the runner is, as a log ratio. */
   beyondField: number;
+}
+
+function soften(value: number, limit: number): number {
+  return limit * Math.tanh(value / limit);
 }
 
 /** The fit and the forecast both see a runner through this. It reads no time after `index`. */
@@ -42,18 +52,18 @@ export function formAt(
   const slowness = arrivalMin / typicalMin[index]!;
   const atKnot = interpolate(knotsMin, KNOT_NUMBERS, arrivalMin);
   const place = atKnot / (KNOT_NUMBERS.length - 1);
-  const legs = RECENT_LEGS.map((back) => {
-    if (back > index) return 0;
-    const legSlowness = legMin(elapsedMin, index - back) / legMin(typicalMin, index - back);
-    return LEG_LIMIT * Math.tanh(Math.log(legSlowness / slowness) / LEG_LIMIT);
-  });
+  const offPaceOn = (leg: number): number =>
+    leg < 0 ? 0 : Math.log(legMin(elapsedMin, leg) / legMin(typicalMin, leg) / slowness);
+  const legs = RECENT_LEGS.map((back) => soften(offPaceOn(index - back), LEG_LIMIT));
+  const latestByPlace = legs[0]! * (2 * place - 1);
+  const latestExcess = soften(offPaceOn(index), EXCESS_LIMIT) - legs[0]!;
   const knotShares = KNOT_NUMBERS.map((knot) => Math.max(0, 1 - Math.abs(knot - atKnot)));
   const offPace = legs.reduce((total, leg) => total + Math.abs(leg), 0);
   const nearestKnownMin = clamp(arrivalMin, knotsMin[0]!, knotsMin[knotsMin.length - 1]!);
   return {
     slowness,
     place,
-    features: knotShares.concat(legs, legs[0]! * (2 * place - 1)),
+    features: knotShares.concat(legs, latestByPlace, latestExcess),
     unevenness: offPace / LEG_LIMIT / Math.min(legs.length, index + 1),
     beyondField: Math.abs(Math.log(arrivalMin / nearestKnownMin)),
   };

@@ -4,7 +4,8 @@ import type { Prior } from './regression';
 
 /** The mean weights over many courses, as `npm run backtest -- --pooled-weights` prints them. */
 const POOLED_WEIGHTS = [
-  -0.033, -0.006, 0.005, 0.007, 0.01, 0.002, -0.035, 0.307, 0.161, 0.081, 0.052, 0.029, -0.089,
+  -0.034, -0.004, 0.006, 0.006, 0.011, 0.005, -0.036, 0.386, 0.17, 0.07, 0.032, 0.016, -0.106,
+  -0.065,
 ];
 
 /** How firmly a leg's weight, and each step of the curve over places, is held to the pooled one. */

@@ -1,6 +1,6 @@
 import { Matrix, solve } from 'ml-matrix';
 
-const ROUND_COUNT = 4;
+const ROUND_COUNT = 3;
 
 /** Errors below this count squared and larger ones by their size (Huber's loss). */
 const SMALL_ERROR = 0.05;
@@ -35,8 +35,12 @@ function refit(samples: readonly Sample[], prior: Prior, weights: number[]): num
       const scaled = trust * features[row]!;
       if (scaled === 0) continue;
       moments[row]! += scaled * outcome;
-      for (let at = 0; at < size; at++) products[row * size + at]! += scaled * features[at]!;
+      for (let at = row; at < size; at++) products[row * size + at]! += scaled * features[at]!;
     }
+  }
+  // The products are symmetric, so only the upper half was summed.
+  for (let row = 1; row < size; row++) {
+    for (let at = 0; at < row; at++) products[row * size + at] = products[at * size + row]!;
   }
   return solve(Matrix.from1DArray(size, size, products), Matrix.columnVector(moments)).to1DArray();
 }

@@ -9,7 +9,7 @@ import { fitReach } from './reach';
 import { fitRobustly, residual, type Sample } from './regression';
 
 /** Besides the finish. Stations between these are interpolated, which keeps the model small. */
-const STEPS = [1, 2, 3, 5, 8, 13];
+const STEPS = [1, 2, 4, 8];
 
 const MIN_SAMPLE_COUNT = 10;
 
