@@ -1,6 +1,7 @@
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { searchRaces, type DistanceClass } from '@pace/core/catalog/browse';
+import { HISTORY_FORMAT } from '@pace/core/forecast/historyFormat';
 import { toPlanCourse } from '@pace/core/plan/create';
 import { planCourseSchema } from '@pace/core/plan/schemas';
 import { sum } from 'simple-statistics';
@@ -27,6 +28,12 @@ test('it holds every course that it lists, as composites of at least five', asyn
     expect(sum(rows.runner_count)).toBe(course.finisher_count);
   });
   expect(await bundledCatalog.loadCourse('constructor')).toBeNull();
+});
+
+test('its forecast models are in the format that the app reads', () => {
+  expect(new Set(courses.map(({ course }) => course.history.format))).toEqual(
+    new Set([HISTORY_FORMAT]),
+  );
 });
 
 test('every course gives a possible plan for every target, and one that can be saved', () => {
