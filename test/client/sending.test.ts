@@ -112,7 +112,7 @@ test('the live plan goes first and alone, in requests that fit a weak signal', a
   const live = `/plans/${planId}/commands`;
   const paths = requests.slice(0, 4).map(({ path }) => path);
   expect(paths).toEqual([live, live, '/sync/pull', `/plans/${draftId}/commands`]);
-  for (const { body } of requests.slice(0, 3)) expect(body.length).toBeLessThan(1500);
+  for (const { body } of requests.slice(0, 3)) expect(body.length).toBeLessThan(1200);
 });
 
 test('a plan that the server fails on holds up no other, and is reported once', async () => {
@@ -170,6 +170,22 @@ test('a change made while the server could not listen still reaches an open app'
     fixture.server.db,
   );
   await tap(1);
+  await expect.poll(() => website.shownPlan(planId)?.check_ins).toHaveLength(1);
+});
+
+test('where sockets are blocked, an open app asks within half a minute', async () => {
+  const { phone, planId, tap } = await phoneInRace();
+  const website = await fixture.openDevice();
+  await new Promise((resolve) => {
+    website.network.interceptSockets((_url, { onClose }) => {
+      setImmediate(() => resolve(onClose(1006)));
+      return { send() {}, close() {} };
+    });
+    website.network.returnToForeground();
+  });
+  await tap(1);
+  await phone.sent();
+  website.clock.advance(30_000);
   await expect.poll(() => website.shownPlan(planId)?.check_ins).toHaveLength(1);
 });
 

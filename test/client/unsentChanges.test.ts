@@ -124,6 +124,23 @@ describe('one live plan', () => {
     expect(phone.shownPlan(secondId)?.status).toBe('draft');
   });
 
+  test('a start held on a deleted plan holds up nothing else, and later restores it', async () => {
+    const { phone, website, planId } = await twoDevices();
+    const firstId = await website.addPlan();
+    await website.plans.change(firstId, start());
+    await website.plans.change(planId, DELETE_DRAFT);
+    await website.sent();
+    await phone.plans.change(planId, start());
+    await phone.plans.change(planId, arrive(1, 170));
+    const draftId = await phone.addPlan();
+    phone.network.setConnected(true);
+    await expect.poll(website.listedIds).toContain(draftId);
+    await phone.plans.change(planId, arrive(2, 470));
+
+    await website.plans.change(firstId, DNF);
+    await expect.poll(() => website.shownPlan(planId)?.check_ins).toHaveLength(2);
+  });
+
   test.each(['first', 'second'])(
     'a second started offline waits until the %s ends',
     async (ending) => {

@@ -59,6 +59,15 @@ function nothingUndoneReturns({ ledger, serverPlans }: Ending) {
   }
 }
 
+/** Holds at every moment, not only at the end. */
+export async function checkHeldRacesShow(actor: Actor): Promise<void> {
+  const shownIds = (await actor.shownPlans()).map(({ id }) => id);
+  for (const { planId, isHeld, timeCount } of actor.status().queues) {
+    if (isHeld && timeCount > 0)
+      assert(shownIds.includes(planId), `${actor.name} hides a held race`);
+  }
+}
+
 export async function checkPromises(ending: Ending): Promise<void> {
   await allEndAlike(ending);
   nothingIsLost(ending);

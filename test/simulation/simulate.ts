@@ -2,7 +2,7 @@ import { loadPlans } from '@pace/server/sync/loadPlan';
 import { loadVersions } from '@pace/server/sync/tags';
 import { DNF } from '../support/commands';
 import { EVENTS, letSync } from './events';
-import { checkPromises } from './promises';
+import { checkHeldRacesShow, checkPromises } from './promises';
 import { createWorld, type SimulatedServer, type World } from './world';
 
 const EVENT_COUNT = 120;
@@ -53,6 +53,7 @@ async function play(world: World, story: string[]): Promise<void> {
     const outcome = (await EVENTS[eventName][1]({ ...world, actor, number })) ?? eventName;
     await world.wire.settle();
     noteRefusals(world);
+    await checkHeldRacesShow(actor);
     if (outcome === 'nothing') continue;
     ledger.count(outcome);
     story.push(`${number} ${actor.name} ${outcome}`);

@@ -1,7 +1,7 @@
-import type { Plan } from '@pace/core/plan/types';
 import type { Command } from '@pace/core/sync/commands';
 import { refusesWholeRace, type RefusedWrite } from '@pace/core/sync/retry';
 import type { Refusal } from '@pace/core/sync/verdicts';
+import { readSeenPlan } from './outbox';
 import type { PlanDatabase } from './tables';
 
 /** One plan's commands that have yet to reach the server. */
@@ -51,21 +51,12 @@ async function readRefused(db: PlanDatabase): Promise<RefusedWrite[]> {
       id,
       refusal,
       commands: [],
-      seenPlan: await readSeen(db, id),
+      seenPlan: await readSeenPlan(db, id),
     };
     write.commands.push(JSON.parse(texts.command) as Command);
     writes.set(key, write);
   }
   return [...writes.values()];
-}
-
-async function readSeen(db: PlanDatabase, commandId: string): Promise<Plan> {
-  const row = await db
-    .selectFrom('outbox')
-    .select('seen_plan')
-    .where('id', '=', commandId)
-    .executeTakeFirstOrThrow();
-  return JSON.parse(row.seen_plan) as Plan;
 }
 
 export async function readBacklog(db: PlanDatabase): Promise<Backlog> {

@@ -4,6 +4,7 @@ import { replayCommands } from '@pace/core/sync/applyCommand';
 import type { Command } from '@pace/core/sync/commands';
 import type { Refusal } from '@pace/core/sync/verdicts';
 import { readConfirmed } from './confirmedPlans';
+import { readSeenPlan } from './outbox';
 import type { PlanDatabase } from './tables';
 import type { LocalPlan } from './types';
 
@@ -26,14 +27,22 @@ export async function readPlanStates(
     .where('state', '!=', 'refused')
     .orderBy('seq')
     .execute();
-  return planIds.map((id) => {
-    const confirmed = confirmedPlans.find((plan) => plan.id === id) ?? null;
+  const states: PlanState[] = [];
+  for (const id of planIds) {
     const rows = waiting.filter((row) => row.plan_id === id);
     const queued = rows.map(({ command }) => JSON.parse(command) as Command);
+    const base =
+      confirmedPlans.find((plan) => plan.id === id) ?? (await readFormerPlan(db, queued));
     const hold = rows[0]?.refusal;
     const heldReason = hold ? (JSON.parse(hold) as Refusal).message : null;
-    return { id, plan: replayCommands(confirmed, queued, recorder), queued, heldReason };
-  });
+    states.push({ id, plan: replayCommands(base, queued, recorder), queued, heldReason });
+  }
+  return states;
+}
+
+/** A race stays on screen while its commands wait, even if its plan was deleted elsewhere. */
+async function readFormerPlan(db: PlanDatabase, [first]: Command[]): Promise<Plan | null> {
+  return first && first.type !== 'plan.create' ? readSeenPlan(db, first.id) : null;
 }
 
 export async function readSummaries(db: PlanDatabase): Promise<PlanSummary[]> {

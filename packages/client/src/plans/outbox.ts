@@ -23,6 +23,16 @@ async function addToOutbox(trx: PlanDatabase, command: Command, seenPlan: Plan):
     .execute();
 }
 
+/** The plan as the device showed it when the command was made. */
+export async function readSeenPlan(db: PlanDatabase, commandId: string): Promise<Plan> {
+  const row = await db
+    .selectFrom('outbox')
+    .select('seen_plan')
+    .where('id', '=', commandId)
+    .executeTakeFirstOrThrow();
+  return JSON.parse(row.seen_plan) as Plan;
+}
+
 /** Queues the command if the rules allow it on this plan. */
 export async function tryToQueue(
   trx: PlanDatabase,

@@ -12,8 +12,8 @@ import type { Step } from './sender';
 /** Sends one plan's commands. It throws as `sendRequest` does. */
 export type PushCommands = (planId: string, commands: Command[]) => Promise<PushReply>;
 
-/** With its headers, a request during a race stays under 2 kB. */
-const LIVE_BATCH_CHARS = 1400;
+/** Even with a browser's headers, a request during a race stays under 2 kB. */
+const LIVE_BATCH_CHARS = 1100;
 const USUAL_BATCH_CHARS = 16_000;
 const MOST_BYTES_PER_CHAR = 3;
 
