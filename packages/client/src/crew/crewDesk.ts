@@ -19,7 +19,7 @@ import { createCrewDownlink, type CrewDownlink } from './crewDownlink';
 
 const LINK_REVOKED = {
   ...refused('plan_gone'),
-  message: 'The crew link stopped working before this was sent. Pass it on to the runner.',
+  message: 'The crew link has stopped working, so the runner may not have this. Pass it on.',
 };
 
 /** One crew link's own database and outbox, run by the same rules as the runner's. */

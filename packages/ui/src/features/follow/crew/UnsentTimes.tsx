@@ -29,7 +29,7 @@ export function UnsentTimes({
 
   const causes = [...new Set(writes.map(({ refusal }) => refusal.message))];
   return (
-    <Card title="Only on this device">
+    <Card title="Not confirmed">
       <Text tone="caution">{causes.join(' ')}</Text>
       <Stack gap="xs">
         {writes.flatMap(({ commands, seenPlan }) =>
@@ -56,7 +56,7 @@ export function UnsentTimes({
         <ConfirmDialog
           destructive
           title="Discard these times?"
-          message="Nobody else has them. Pass them on to the runner first."
+          message="The runner may not have them. Pass them on first."
           confirmLabel="Discard"
           onConfirm={() => decideOnAll('discard')}
           onClose={() => setIsDiscarding(false)}
