@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '../hooks/useAction';
 import { useIsWide } from '../hooks/useIsWide';
@@ -8,6 +8,7 @@ import { radius, size, space } from '../theme/tokens';
 import { Button, IconButton } from './Button';
 import { Row } from './Layout';
 import { ErrorNotice } from './Notice';
+import { Overlay } from './Overlay';
 import { Heading, Text } from './Text';
 
 interface DialogProps {
@@ -28,14 +29,7 @@ export function Dialog({ title, onClose, flush, children, testID }: DialogProps)
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onDismiss={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, isWide && styles.centred, { paddingTop: insets.top + space.lg }]}
@@ -51,12 +45,13 @@ export function Dialog({ title, onClose, flush, children, testID }: DialogProps)
               !flush && styles.content,
               { paddingBottom: insets.bottom + space.lg },
             ]}
+            testID="dialog.scroll"
           >
             {children}
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

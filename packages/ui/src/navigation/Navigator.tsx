@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
+import { Linking } from 'react-native';
 import { useClient } from '../hooks/useClient';
 import { useColors } from '../theme/theme';
 import { darkPalette, type Palette } from '../theme/tokens';
@@ -25,7 +26,12 @@ const allScreens = [...accountScreens, ...publicScreens];
 
 function linkingFor(serverUrl: string): LinkingOptions<Routes> {
   const screens = Object.fromEntries(allScreens.map(({ name, path }) => [name, path]));
-  return { prefixes: [serverUrl, APP_SCHEME], config: { screens } };
+  return {
+    prefixes: [serverUrl, APP_SCHEME],
+    config: { screens },
+    // The default gives up after 150 ms, so a slow phone would lose the link that started the app.
+    getInitialURL: () => Linking.getInitialURL(),
+  };
 }
 
 function themeOf(colors: Palette): Theme {

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import type { IconName } from '../components/icons';
@@ -41,6 +41,8 @@ function SectionLinks({ current, place }: BarProps & { place: 'top' | 'bottom' }
         key={name}
         role="button"
         aria-current={isCurrent ? 'page' : undefined}
+        // Phones have no aria-current.
+        accessibilityState={Platform.select({ native: { selected: isCurrent } })}
         onPress={() => isCurrent || open(name)}
         style={({ pressed }) => [
           place === 'top' ? styles.topLink : styles.bottomLink,
