@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
 
 /** The links that people are sent. Android lists them in the app's manifest instead. */
-const APP_LINK_PATHS = ['/follow/*', '/crew/*', '/sign-in/code', '/reset-password'];
+export const APP_LINK_PATHS = ['/follow/*', '/crew/*', '/sign-in/code', '/reset-password'];
 
 /** The two files by which iOS and Android learn that this site's links may open the app. */
 export function appLinkRoutes(app: FastifyInstance, { settings }: ServerContext): void {
