@@ -44,7 +44,7 @@ test('My Plans leads with the live race, and deletes any other plan after asking
   await expect(find('plan.openResult')).toBeVisible();
 });
 
-test('a long list keeps its place, and draws no more rows, while a plan is open', async ({
+test('a long list keeps its place under an open plan, and works by keyboard', async ({
   runner,
   user,
 }) => {
@@ -61,6 +61,15 @@ test('a long list keeps its place, and draws no more rows, while a plan is open'
   expect(await page.getByTestId('plans.row').count()).toBeLessThan(20);
   await tap('screen.back');
   await expect(find('plans.row').filter({ hasText: 'Plan 16' })).toBeInViewport();
+
+  await find('plans.row').filter({ hasText: 'Plan 16' }).focus();
+  for (let number = 15; number >= 8; number--) {
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Tab');
+    await expect(page.locator(':focus').getByTestId('plans.row.name')).toHaveText(`Plan ${number}`);
+  }
+  await page.keyboard.press('Enter');
+  await expect(find('screen.title')).toHaveText('Plan 8');
 });
 
 test('arrivals follow each keystroke, and leaving asks before an edit is lost', async ({

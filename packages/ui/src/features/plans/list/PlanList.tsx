@@ -24,6 +24,12 @@ interface PlanListProps {
 /** Left on, it would keep a new or just edited plan scrolled out of sight above the list. */
 const KEEP_POSITION = { disabled: true };
 
+/** A reused row keeps its place in the page, so in a browser Tab would visit rows out of order. */
+const ROW_REUSE =
+  Platform.OS === 'web'
+    ? { getItemType: (_: PlanSummary, index: number) => index, maxItemsInRecyclePool: 0 }
+    : { keyExtractor: (plan: PlanSummary) => plan.id };
+
 export function PlanList({ plans, empty }: PlanListProps): ReactElement {
   const [deleting, setDeleting] = useState<PlanSummary | null>(null);
   const thisMinute = addMinutes(toInstant(useNowMs(MS_PER_MIN)), 0);
@@ -33,7 +39,7 @@ export function PlanList({ plans, empty }: PlanListProps): ReactElement {
       <PausedWhileCovered>
         <FlashList
           data={plans}
-          keyExtractor={(plan) => plan.id}
+          {...ROW_REUSE}
           renderItem={({ item }) => (
             <PlanListRow plan={item} now={thisMinute} onDelete={setDeleting} />
           )}
