@@ -1,5 +1,4 @@
 import { createSocketLiveFeed } from '@pace/client/following/socketLiveFeed';
-import type { Monitoring } from '@pace/client/platform/monitoring';
 import type { Platform } from '@pace/client/platform/platform';
 import { createServerLink } from '@pace/client/platform/serverLink';
 import { createHttpAuthClient } from '@pace/client/session/httpAuthClient';
@@ -11,9 +10,10 @@ import { createLocalStore } from './adapters/localStore';
 import { browserNetwork } from './adapters/network';
 import { browserSharing } from './adapters/sharing';
 import { createTabSiblings } from './adapters/siblings';
+import { createBrowserMonitoring } from './monitoring/monitoring';
 import { createBrowserSql } from './sqlite/storage';
 
-export function createBrowserPlatform(monitoring: Monitoring): Platform {
+export function createBrowserPlatform(settled: Promise<void>): Platform {
   const link = createServerLink(location.origin);
   return {
     ...link,
@@ -28,6 +28,6 @@ export function createBrowserPlatform(monitoring: Monitoring): Platform {
     sharing: browserSharing,
     haptics: browserHaptics,
     askBeforeClosing,
-    monitoring,
+    monitoring: createBrowserMonitoring(link, settled),
   };
 }

@@ -1,34 +1,44 @@
+import { sendRequest, type HttpLink } from '@pace/client/http/request';
 import type { Monitoring } from '@pace/client/platform/monitoring';
 import type { PlanStatus } from '@pace/core/plan/types';
 import type { SendReport } from './sentry';
 
 const DSN_KEY = 'pace.monitoring.dsn';
-const DSN_TIMEOUT_MS = 10_000;
+/** How browsers say that a screen's code could not be fetched. Being offline is not a failure. */
+const DOWNLOAD_FAILURE = /dynamically imported module|Importing a module script failed/;
 
-/** The DSN is the server's setting. It is remembered, for a start with no network. */
-async function findDsn(): Promise<string | null> {
+/** The server's setting, remembered for a start with no network. Empty means none. */
+async function findDsn(link: HttpLink): Promise<string> {
   try {
-    const reply = await fetch('/monitoring', { signal: AbortSignal.timeout(DSN_TIMEOUT_MS) });
-    const { dsn } = (await reply.json()) as { dsn: string | null };
-    if (reply.ok) localStorage.setItem(DSN_KEY, dsn ?? '');
-  } catch {
-    // Being offline is not a failure.
+    const request = { method: 'GET', path: '/monitoring' } as const;
+    const { dsn } = await sendRequest<{ dsn: string | null }>(link, request);
+    localStorage.setItem(DSN_KEY, dsn ?? '');
+    return dsn ?? '';
+  } catch (error) {
+    const remembered = localStorage.getItem(DSN_KEY);
+    if (remembered === null) throw error;
+    return remembered;
   }
-  return localStorage.getItem(DSN_KEY);
 }
 
-async function connect(): Promise<SendReport | null> {
-  const dsn = await findDsn();
-  return dsn ? (await import('./sentry')).connectSentry(dsn) : null;
+async function connect(link: HttpLink): Promise<SendReport | null> {
+  try {
+    const dsn = await findDsn(link);
+    return dsn ? (await import('./sentry')).connectSentry(dsn) : null;
+  } catch {
+    await new Promise((resolve) => window.addEventListener('online', resolve, { once: true }));
+    return connect(link);
+  }
 }
 
 /** Catches crashes from the start, but loads Sentry only after `mayLoad`, and only with a DSN. */
-export function createBrowserMonitoring(mayLoad: Promise<void>): Monitoring {
-  const connection = mayLoad.then(connect).catch(() => null);
+export function createBrowserMonitoring(link: HttpLink, mayLoad: Promise<void>): Monitoring {
+  const connection = mayLoad.then(() => connect(link));
   let currentStatus: PlanStatus | null = null;
 
   const monitoring: Monitoring = {
     report(error, { kind, planStatus }) {
+      if (error instanceof Error && DOWNLOAD_FAILURE.test(error.message)) return;
       const tags = { kind, plan_status: planStatus ?? currentStatus ?? 'none' };
       void connection.then((send) => send?.(error, tags));
     },
