@@ -34,7 +34,11 @@ export const RUNNER_TOUR: Stop[] = [
     taps: [BACK, BACK, 'plans.filter.results', 'plans.row', 'plan.openResult'],
     shows: 'result.time',
   },
-  { screen: 'ChooseRace', taps: [BACK, 'plans.filter.plans', 'plans.build'], shows: 'races.race' },
+  {
+    screen: 'ChooseRace',
+    taps: [BACK, BACK, 'plans.filter.plans', 'plans.build'],
+    shows: 'races.race',
+  },
   { screen: 'BuildPlan', taps: ['races.course.berlin-100-meilen-cw'], shows: 'build.chart' },
   { screen: 'RequestRace', taps: [BACK, 'races.request'], shows: 'request.submit' },
 ];
