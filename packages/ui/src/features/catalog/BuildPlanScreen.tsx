@@ -29,7 +29,7 @@ function Planner({ data }: { data: CourseData }): ReactElement {
   const slab = <TargetSlab course={course} plan={form.plan} />;
   const generate = (
     <>
-      <ErrorNotice error={form.generate.error} testID="build.error" />
+      <ErrorNotice error={form.error} testID="build.error" />
       <Button
         kind="primary"
         label="Generate plan"

@@ -3,7 +3,7 @@ import { finishHistogram, type FinishBin } from '@pace/core/pacing/histogram';
 import { finishAtPercentile, targetRange } from '@pace/core/pacing/percentiles';
 import { formatElapsed } from '@pace/core/time/format';
 import { scaleLinear } from 'd3-scale';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { Circle, Line, Path, Rect } from 'react-native-svg';
 import { ChartFrame, ChartLabel } from '../../components/ChartFrame';
 import { useColors } from '../../theme/theme';
@@ -26,22 +26,37 @@ function describe({ tableMin, plan }: FinishChartProps): string {
   return `Past finish times run ${range}, ${half}.${target}`;
 }
 
-function Drawing({ tableMin, plan, width, height }: FinishChartProps & { width: number }) {
-  const colors = useColors();
-  const bins = useMemo(() => finishHistogram(tableMin), [tableMin]);
+function layOut(tableMin: number[], width: number, height: number) {
+  const bins = finishHistogram(tableMin);
   const baseline = height - MARGIN.bottom;
-  const hours = scaleLinear(
-    [bins[0]!.fromMin / 60, bins[bins.length - 1]!.toMin / 60],
-    [MARGIN.side, width - MARGIN.side],
-  ).clamp(true);
+  const spanHours = [bins[0]!.fromMin / 60, bins[bins.length - 1]!.toMin / 60];
+  const hours = scaleLinear(spanHours, [MARGIN.side, width - MARGIN.side]).clamp(true);
   const x = (minutes: number) => hours(minutes / 60);
-  const y = scaleLinear(
-    [0, Math.max(...bins.map((bin) => bin.percentOfField))],
-    [baseline - 1, MARGIN.top],
-  );
+  const tallestPercent = Math.max(...bins.map((bin) => bin.percentOfField));
+  const y = scaleLinear([0, tallestPercent], [baseline - 1, MARGIN.top]);
   const bar = ({ fromMin, toMin, percentOfField }: FinishBin) =>
     `M${x(fromMin) + BAR_GAP / 2},${baseline}V${y(percentOfField)}H${x(toMin) - BAR_GAP / 2}V${baseline}Z`;
+  const tickHours = hours.ticks(width / WIDTH_PER_TICK).filter(Number.isInteger);
+  return { x, baseline, barsPath: bins.map(bar).join(''), tickHours };
+}
 
+const Field = memo(function Field({ x, baseline, barsPath, tickHours }: ReturnType<typeof layOut>) {
+  return (
+    <>
+      <Path d={barsPath} fill={useColors().outline} />
+      {tickHours.map((hour) => (
+        <ChartLabel key={hour} x={x(hour * 60)} y={baseline + 16} textAnchor="middle">
+          {`${hour} h`}
+        </ChartLabel>
+      ))}
+    </>
+  );
+});
+
+function Drawing({ tableMin, plan, width, height }: FinishChartProps & { width: number }) {
+  const { accent } = useColors();
+  const layout = useMemo(() => layOut(tableMin, width, height), [tableMin, width, height]);
+  const { x, baseline } = layout;
   const targetMin = plan?.target_finish_min ?? 0;
   const reachMin = targetMin * (plan?.reference_band ?? 0);
   const [left, middle, right] = [x(targetMin - reachMin), x(targetMin), x(targetMin + reachMin)];
@@ -52,29 +67,14 @@ function Drawing({ tableMin, plan, width, height }: FinishChartProps & { width: 
         y={4}
         width={right - left}
         height={baseline - 4}
-        fill={colors.accent}
+        fill={accent}
         opacity={0.16}
       />
-      <Path d={bins.map(bar).join('')} fill={colors.outline} />
-      {hours
-        .ticks(width / WIDTH_PER_TICK)
-        .filter(Number.isInteger)
-        .map((hour) => (
-          <ChartLabel key={hour} x={hours(hour)} y={height - 4} textAnchor="middle">
-            {`${hour} h`}
-          </ChartLabel>
-        ))}
+      <Field {...layout} />
       {plan && (
         <>
-          <Line
-            x1={middle}
-            x2={middle}
-            y1={4}
-            y2={baseline}
-            stroke={colors.accent}
-            strokeWidth={2.5}
-          />
-          <Circle cx={middle} cy={5} r={5} fill={colors.accent} />
+          <Line x1={middle} x2={middle} y1={4} y2={baseline} stroke={accent} strokeWidth={2.5} />
+          <Circle cx={middle} cy={5} r={5} fill={accent} />
         </>
       )}
     </>

@@ -2,15 +2,14 @@ import type { Course } from '@pace/core/catalog/types';
 import { targetRange } from '@pace/core/pacing/percentiles';
 import { MIN_REFERENCE_FINISHERS } from '@pace/core/pacing/reference';
 import { mayBecomeTarget, readTarget } from '@pace/core/pacing/target';
-import { formatDate, formatElapsed } from '@pace/core/time/format';
+import { formatElapsed } from '@pace/core/time/format';
 import { useState, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
-import { Columns } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Segmented } from '../../components/Segmented';
 import { TextField } from '../../components/TextField';
-import { DateField } from '../../fields/DateField';
-import { ClockTimeField, numberPad, TargetField } from '../../fields/TimeFields';
+import { numberPad, TargetField } from '../../fields/TimeFields';
+import { ScheduleFields } from './ScheduleFields';
 import type { PlanForm } from './usePlanForm';
 
 interface PlanFieldsProps {
@@ -61,12 +60,6 @@ function TargetInput({ course, form }: PlanFieldsProps): ReactElement {
   return <TargetField {...field} label="Target finish time" hint={hint} submitted={submitted} />;
 }
 
-function dateHint({ course, form }: PlanFieldsProps): string | undefined {
-  if (course.last_known_date === null) return 'We have no date for this race. Pick yours.';
-  const known = formatDate(course.last_known_date);
-  return form.isDateSuggested ? `Suggested from ${known}: check the date.` : undefined;
-}
-
 export function PlanFields({ course, form }: PlanFieldsProps): ReactElement {
   return (
     <Card gap="lg">
@@ -81,33 +74,14 @@ export function PlanFields({ course, form }: PlanFieldsProps): ReactElement {
       {form.plan?.used_all_finishers && (
         <Notice tone="caution" message={ALL_FINISHERS_WARNING} testID="build.warning" />
       )}
-      <Columns
-        firstShare={0.68}
-        first={
-          <DateField
-            label="Race date"
-            hint={dateHint({ course, form })}
-            today={form.today}
-            value={form.texts.date}
-            onChangeText={(text) => form.setText('date', text)}
-            submitted={form.submitted}
-            testID="build.date"
-          />
-        }
-        second={
-          <ClockTimeField
-            label="Start time"
-            hint={
-              course.start_time_local
-                ? 'Local time at the race.'
-                : 'Unknown: see your race’s guide.'
-            }
-            value={form.texts.start}
-            onChangeText={(text) => form.setText('start', text)}
-            submitted={form.submitted}
-            testID="build.start"
-          />
-        }
+      <ScheduleFields
+        course={course}
+        date={form.texts.date}
+        start={form.texts.start}
+        setText={form.setText}
+        today={form.today}
+        isDateSuggested={form.isDateSuggested}
+        submitted={form.submitted}
       />
     </Card>
   );

@@ -12,7 +12,7 @@ import { parseClockTime } from '@pace/core/time/parseClockTime';
 import { parseDate } from '@pace/core/time/parseDate';
 import type { LocalDate } from '@pace/core/time/types';
 import { localDateAt } from '@pace/core/time/zone';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useAction, type Action } from '../../hooks/useAction';
 import { useAccount, useClient } from '../../hooks/useClient';
 import { useOpenFromHome } from '../../navigation/useGoBack';
@@ -33,6 +33,8 @@ export interface PlanForm {
   plan: GeneratedPlan | null;
   submitted: boolean;
   generate: Action<[]>;
+  /** For beside the button, since the field at fault may be scrolled out of sight. */
+  error: string | null;
 }
 
 export function usePlanForm({ course, rows }: CourseData): PlanForm {
@@ -59,14 +61,21 @@ export function usePlanForm({ course, rows }: CourseData): PlanForm {
     return target.ok ? generatePlan(course, rows, target.value) : null;
   }, [course, rows, mode, targetText]);
 
-  const generate = useAction(async () => {
-    setSubmitted(true);
-    const [date, start] = [parseDate(texts.date), parseClockTime(texts.start)];
-    // The field at fault may be scrolled out of sight, so the button names it too.
-    if (!plan) throw new Error('Check the target first.');
-    if (!date.ok) throw new Error('Set the race date first.');
-    if (!start.ok) throw new Error('Set the start time first.');
+  const date = useMemo(() => parseDate(texts.date), [texts.date]);
+  const start = parseClockTime(texts.start);
+  const setText = useCallback<PlanForm['setText']>(
+    (field, text) => setTexts((earlier) => ({ ...earlier, [field]: text })),
+    [],
+  );
 
+  function findProblem(): string | null {
+    if (!plan) return 'Check the target first.';
+    if (!date.ok) return 'Set the race date first.';
+    return start.ok ? null : 'Set the start time first.';
+  }
+
+  const generate = useAction(async () => {
+    if (!plan || !date.ok || !start.ok) return setSubmitted(true);
     const planId = newId();
     const schedule = { race_date: date.value, start_time_local: start.value };
     const content = newPlanContent(course, { ...plan, ...schedule });
@@ -79,14 +88,12 @@ export function usePlanForm({ course, rows }: CourseData): PlanForm {
     mode,
     setMode,
     texts,
-    setText(field, text) {
-      setTexts((earlier) => ({ ...earlier, [field]: text }));
-      generate.clearError();
-    },
+    setText,
     today,
     isDateSuggested: texts.date === suggestedDate,
     plan,
     submitted,
     generate,
+    error: (submitted ? findProblem() : null) ?? generate.error,
   };
 }
