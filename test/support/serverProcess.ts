@@ -38,7 +38,10 @@ export async function startServerProcess(
 }
 
 export function reportToParent(url: string): void {
-  process.on('message', () => process.send?.(process.resourceUsage().maxRSS / 1024));
+  // Sampled, because on Linux a child's maxRSS starts from its parent's.
+  let peakBytes = 0;
+  setInterval(() => (peakBytes = Math.max(peakBytes, process.memoryUsage.rss())), 100);
+  process.on('message', () => process.send?.(peakBytes / 2 ** 20));
   process.on('disconnect', () => process.exit());
   process.send?.(url);
 }
