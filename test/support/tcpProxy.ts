@@ -17,7 +17,7 @@ export interface TcpProxy {
   mute(): void;
 }
 
-export async function startTcpProxy(target: NetConnectOpts): Promise<TcpProxy> {
+export async function startTcpProxy(target: NetConnectOpts, wantedPort = 0): Promise<TcpProxy> {
   const sockets = new Set<Socket>();
   const relay = (from: Socket, to: Socket) => {
     sockets.add(from);
@@ -32,7 +32,7 @@ export async function startTcpProxy(target: NetConnectOpts): Promise<TcpProxy> {
   const listen = async (port: number) => {
     await once(listener.listen(port, '127.0.0.1'), 'listening');
   };
-  await listen(0);
+  await listen(wantedPort);
   const { port } = listener.address() as AddressInfo;
   return {
     port,
