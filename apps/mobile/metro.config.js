@@ -11,6 +11,10 @@ const config = {
   ),
   // Babel writes these into the code, and Metro's cache would not notice a change.
   cacheVersion: `${serverUrl} ${sentryDsn}`,
+  server: {
+    // Metro's addresses for lazily loaded code cannot reach the packages outside this folder.
+    rewriteRequestUrl: (url) => url.replace('lazy=true', 'lazy=false'),
+  },
   resolver: {
     // Kysely's ES build has a computed import(), which Metro refuses. Its CommonJS build has none.
     resolveRequest: (context, name, platform) =>

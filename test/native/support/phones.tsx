@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, jest } from '@jest/globals';
 import { createClient, type Client } from '@pace/client/client';
 import { App } from '@pace/ui/App';
-import { accountScreens, publicScreens } from '@pace/ui/navigation/screens';
 import { cleanupAsync, render, screen } from '@testing-library/react-native/pure';
 import { View } from 'react-native';
 import { eventually } from '../../acceptance/eventually';
 import { forkServer, type ForkedServer } from '../../acceptance/forkServer';
 import { createTestDevice, type TestDevice } from '../../support/device';
 import { assertNoBareText, gesturesIn } from './gestures';
+import { prepareToRender, PREPARING_TIMEOUT_MS } from './prepareToRender';
 
 /** React Navigation's complaint at two apps in one process. */
 const TWO_APPS = /configured linking in multiple places/;
@@ -36,13 +36,8 @@ export function setUpPhones() {
   let server: ForkedServer;
 
   beforeAll(async () => {
-    // The server and the timers are real, so updates come when they will, as on a phone.
-    Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-    const starting = forkServer();
-    // Otherwise Jest would compile each screen while a test is waiting for it.
-    await Promise.all([...accountScreens, ...publicScreens].map(({ preload }) => preload()));
-    server = await starting;
-  }, 600_000);
+    [server] = await Promise.all([forkServer(), prepareToRender()]);
+  }, PREPARING_TIMEOUT_MS);
   afterAll(() => server.close());
 
   beforeEach(() => void render(<View />));
