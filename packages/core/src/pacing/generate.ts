@@ -1,4 +1,4 @@
-import { median } from 'simple-statistics';
+import { quickselect } from 'simple-statistics';
 import type { Course, FinisherRows } from '../catalog/types';
 import type { PlanContent, PlanSplit } from '../plan/types';
 import { forceRising, placeUntimed } from './arrivals';
@@ -24,20 +24,30 @@ export interface GeneratedPlan extends Pick<
   splits: GeneratedSplit[];
 }
 
-/** A composite row counts once for each runner that it stands for. */
-function medianShare(
-  rows: FinisherRows,
-  elapsedMin: (number | null)[],
-  { firstRow, endRow }: Reference,
-): number | null {
+/** The median of the first `count` values, found in place, since this runs on each keystroke. */
+function medianOfFirst(values: number[], count: number): number {
+  const middle = Math.floor(count / 2);
+  quickselect(values, middle, 0, count - 1);
+  if (count % 2 === 1) return values[middle]!;
+  let below = values[0]!;
+  for (let index = 1; index < middle; index++) below = Math.max(below, values[index]!);
+  return (below + values[middle]!) / 2;
+}
+
+/** For each station before the finish. A composite counts once for each runner that it stands for. */
+function medianShares(rows: FinisherRows, { firstRow, endRow }: Reference): (number | null)[] {
+  const { finish_min, runner_count } = rows;
   const shares: number[] = [];
-  for (let row = firstRow; row < endRow; row++) {
-    const arrivalMin = elapsedMin[row] ?? null;
-    if (arrivalMin === null) continue;
-    const share = arrivalMin / rows.finish_min[row]!;
-    for (let left = rows.runner_count[row]!; left > 0; left--) shares.push(share);
-  }
-  return shares.length >= MIN_TIMED_FINISHERS ? median(shares) : null;
+  return rows.elapsed_min.map((elapsedMin) => {
+    let count = 0;
+    for (let row = firstRow; row < endRow; row++) {
+      const arrivalMin = elapsedMin[row] ?? null;
+      if (arrivalMin === null) continue;
+      const share = arrivalMin / finish_min[row]!;
+      for (let left = runner_count[row]!; left > 0; left--) shares[count++] = share;
+    }
+    return count >= MIN_TIMED_FINISHERS ? medianOfFirst(shares, count) : null;
+  });
 }
 
 /** The target must have passed `targetProblem`. */
@@ -48,7 +58,7 @@ export function generatePlan(
 ): GeneratedPlan {
   const targetMin = mode === 'time' ? value : finishAtPercentile(finish_percentiles_min, value);
   const reference = findReference(rows, targetMin);
-  const shares = [...rows.elapsed_min.map((column) => medianShare(rows, column, reference)), 1];
+  const shares = [...medianShares(rows, reference), 1];
   const timedMin = shares.map((share) => (share === null ? null : share * targetMin));
   const arrivalsMin = forceRising(stations, placeUntimed(stations, timedMin));
 

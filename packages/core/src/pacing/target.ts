@@ -16,7 +16,8 @@ export interface PlanTarget {
   value: number;
 }
 
-const PERCENTILE_HELP = 'Give a whole percentile from 1 to 99. 10 is faster than 90% of finishers.';
+const PERCENTILE_HELP =
+  'Give a whole percentile from 1 to 99, where 10 is faster than 90% of finishers.';
 const TYPED_PERCENTILE = /^(?:top ?)?(\d{1,3})(?:[.,]0*)? ?(?:%|st|nd|rd|th)?$/;
 
 function finishProblem(tableMin: number[], finishMin: number): string | null {

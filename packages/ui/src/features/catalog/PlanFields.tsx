@@ -43,7 +43,7 @@ function TargetInput({ course, form }: PlanFieldsProps): ReactElement {
   };
 
   if (mode === 'percentile') {
-    const hint = '1 to 99. 10 is faster than 90% of finishers.';
+    const hint = '1 to 99, where 10 is faster than 90% of finishers.';
     return (
       <TextField
         {...numberPad}
