@@ -24,7 +24,7 @@ module.exports = {
   '@react-navigation/native': 'REACT_NAVIGATION_DEVTOOLS',
   // index.js provides it.
   uuid: 'crypto',
-  // With fixed offsets and English, Luxon asks only for the device's locale, and no result rests on it.
+  // With fixed offsets and English, which is all that core uses, Luxon never reaches it.
   luxon: 'Intl',
 
   // In parts that the app never calls: migrations, CSS transforms, 22-digit numbers, file parsing.

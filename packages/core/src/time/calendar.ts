@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { DateTime, Settings } from 'luxon';
 import type { LocalDate } from './types';
 
 /** The years that a race date may lie in, and so the years that a `RaceZone` must cover. */
@@ -7,6 +7,8 @@ export const LAST_RACE_YEAR = 2050;
 
 /** Luxon has English built in. Any other locale, the device's included, would go through `Intl`. */
 export const LOCALE = 'en-US';
+// Its date arithmetic takes no locale, and would ask `Intl` for the device's.
+Settings.defaultLocale = LOCALE;
 
 export function calendarDay(date: LocalDate): DateTime {
   return DateTime.fromISO(date, { zone: 'utc', locale: LOCALE });
