@@ -6,6 +6,10 @@ test('a runner finds a race, tries targets, and saves offline what was previewed
 }) => {
   const { page, find, tap, type, read } = runner;
   await page.goto('/races');
+  await tap('races.course.vermont-100');
+  await runner.waitFor('build.finish');
+  await page.goBack();
+  await expect(find('races.course.vermont-100')).toBeInViewport();
   await type('races.search', 'cote dazur');
   await expect(find('races.race')).toHaveText([/^Nice Côte d'Azur.*2026.*16 stations/]);
   await tap('races.filter.50K');

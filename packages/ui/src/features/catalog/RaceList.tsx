@@ -1,7 +1,7 @@
 import { searchRaces, type DistanceClass } from '@pace/core/catalog/browse';
-import type { CatalogIndex, Race } from '@pace/core/catalog/types';
-import { memo, useEffect, useMemo, useRef } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import type { CatalogIndex } from '@pace/core/catalog/types';
+import { memo, useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { EmptyState } from '../../components/States';
@@ -17,16 +17,23 @@ interface RaceListProps {
   distanceClass: DistanceClass | null;
 }
 
+const FIRST_SCREENFUL = 6;
+
+/**
+ * Not a virtual list: on the website those shuffle the keyboard's order, or come back blank from
+ * under another screen.
+ */
 export const RaceList = memo(function RaceList({ index, query, distanceClass }: RaceListProps) {
   const navigation = useAppNavigation();
-  const columnCount = useIsWide() ? 3 : 1;
+  const isWide = useIsWide();
+  const drawnCount = useDeferredValue(Infinity, FIRST_SCREENFUL);
   const races = useMemo(
     () => searchRaces(index, query, distanceClass),
     [index, query, distanceClass],
   );
-  const list = useRef<FlatList<Race>>(null);
+  const list = useRef<ScrollView>(null);
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    list.current?.scrollTo({ y: 0, animated: false });
   }, [query, distanceClass]);
 
   return (
@@ -43,32 +50,23 @@ export const RaceList = memo(function RaceList({ index, query, distanceClass }: 
           testID="races.request"
         />
       </Row>
-      {/* A list that recycles its rows would shuffle the keyboard's order on the website. */}
-      <FlatList
-        key={columnCount}
-        ref={list}
-        data={races}
-        renderItem={({ item }) => (
-          <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-            <RaceCard race={item} />
-          </View>
-        )}
-        keyExtractor={({ id }) => id}
-        numColumns={columnCount}
-        initialNumToRender={4}
-        maxToRenderPerBatch={4}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={
+      <ScrollView ref={list} keyboardShouldPersistTaps="handled" testID="races.list">
+        {races.length === 0 && (
           <EmptyState
             icon="search"
             title="No race found"
             message="Try another name, place or distance, or request the race."
             testID="races.empty"
           />
-        }
-        testID="races.list"
-      />
+        )}
+        <Row gap="none" align="stretch" wrap>
+          {races.slice(0, drawnCount).map((race) => (
+            <View key={race.id} style={[styles.cell, isWide && styles.third]}>
+              <RaceCard race={race} />
+            </View>
+          ))}
+        </Row>
+      </ScrollView>
     </View>
   );
 });
@@ -76,6 +74,7 @@ export const RaceList = memo(function RaceList({ index, query, distanceClass }: 
 const styles = StyleSheet.create({
   // The cells' padding makes the gaps between columns, and this takes it back at the edges.
   frame: { flex: 1, marginHorizontal: -space.sm, marginTop: -space.md },
-  cell: { paddingHorizontal: space.sm, paddingBottom: space.lg },
+  cell: { width: '100%', paddingHorizontal: space.sm, paddingBottom: space.lg },
+  third: { width: '33.33%' },
   count: { paddingLeft: space.sm, paddingBottom: space.xs },
 });
