@@ -8,10 +8,13 @@ const KNOT_NUMBERS = PLACE_KNOTS.map((_, index) => index);
 const RECENT_LEGS = [0, 1, 2, 3, 4];
 
 /** A leg counts as at most this much off the runner's pace, so that a nap or a bad tap weighs little. */
-const LEG_LIMIT = 0.15;
+const LEG_LIMIT = 0.1;
 
 /** What the latest leg lies beyond that has a weight of its own: a sleep is often won back. */
 const EXCESS_LIMIT = 0.6;
+
+/** For the window's width, a leg counts as at most this uneven. */
+const UNEVEN_LIMIT = 0.15;
 
 const LEG_UNIT = 0.01;
 
@@ -54,17 +57,18 @@ export function formAt(
   const place = atKnot / (KNOT_NUMBERS.length - 1);
   const offPaceOn = (leg: number): number =>
     leg < 0 ? 0 : Math.log(legMin(elapsedMin, leg) / legMin(typicalMin, leg) / slowness);
-  const legs = RECENT_LEGS.map((back) => soften(offPaceOn(index - back), LEG_LIMIT));
+  const offPaces = RECENT_LEGS.map((back) => offPaceOn(index - back));
+  const legs = offPaces.map((offPace) => soften(offPace, LEG_LIMIT));
   const latestByPlace = legs[0]! * (2 * place - 1);
-  const latestExcess = soften(offPaceOn(index), EXCESS_LIMIT) - legs[0]!;
+  const latestExcess = soften(offPaces[0]!, EXCESS_LIMIT) - legs[0]!;
   const knotShares = KNOT_NUMBERS.map((knot) => Math.max(0, 1 - Math.abs(knot - atKnot)));
-  const offPace = legs.reduce((total, leg) => total + Math.abs(leg), 0);
+  const uneven = offPaces.reduce((total, each) => total + soften(Math.abs(each), UNEVEN_LIMIT), 0);
   const nearestKnownMin = clamp(arrivalMin, knotsMin[0]!, knotsMin[knotsMin.length - 1]!);
   return {
     slowness,
     place,
     features: knotShares.concat(legs, latestByPlace, latestExcess),
-    unevenness: offPace / LEG_LIMIT / Math.min(legs.length, index + 1),
+    unevenness: uneven / UNEVEN_LIMIT / Math.min(legs.length, index + 1),
     beyondField: Math.abs(Math.log(arrivalMin / nearestKnownMin)),
   };
 }

@@ -1,7 +1,7 @@
 import type { CourseHistory, StationHistory } from './types';
 
 /** Raise it whenever a stored figure changes its shape or meaning. */
-export const HISTORY_FORMAT = 3;
+export const HISTORY_FORMAT = 4;
 
 /** Shares are stored as whole thousandths, which keeps the JSON short. */
 export const THOUSANDTH = 0.001;

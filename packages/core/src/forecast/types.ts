@@ -36,7 +36,7 @@ export interface StationModel {
 /** A part is left out where the results are too few for it. */
 export interface StationHistory {
   id: string;
-  /** The arrival in the median finisher's plan. */
+  /** The arrival of a median finisher who gives every leg its median share of the time. */
   typical_min: number;
   model?: StationModel;
   /** Its lists, like `stop_min`, have an entry for each of the course's `levels_min`. */

@@ -6,8 +6,9 @@ import { MIN_REFERENCE_FINISHERS } from '../../pacing/reference';
 import { emptyHistory, HISTORY_FORMAT } from '../historyFormat';
 import type { CourseHistory } from '../types';
 import { countFinishes } from './finishCounts';
+import { finishersToFit, typicalArrivalsMin } from './finishers';
 import { fitReferenceSpread } from './referenceSpread';
-import { finishersToFit, fitStationModel } from './stationModel';
+import { fitStationModel } from './stationModel';
 import { fitUsualStops } from './usualStops';
 
 const MEDIAN = 50;
@@ -25,10 +26,11 @@ export function fitCourseHistory(stations: Station[], years: YearResults[]): Cou
     generatePlan(course, rows, { mode: 'percentile', value }),
   );
   const levelsMin = plans.map(({ target_finish_min }) => Math.round(target_finish_min));
-  const typicalMin = plans[LEVEL_PERCENTILES.indexOf(MEDIAN)]!.splits.map((split) =>
+  const medianPlanMin = plans[LEVEL_PERCENTILES.indexOf(MEDIAN)]!.splits.map((split) =>
     Math.round(split.planned_elapsed_min),
   );
-  const finishers = finishersToFit(years, typicalMin);
+  const finishers = finishersToFit(years, medianPlanMin);
+  const typicalMin = typicalArrivalsMin(finishers, medianPlanMin);
 
   return {
     format: HISTORY_FORMAT,

@@ -4,12 +4,12 @@ import type { Prior } from './regression';
 
 /** The mean weights over many courses, as `npm run backtest -- --pooled-weights` prints them. */
 const POOLED_WEIGHTS = [
-  -0.034, -0.004, 0.006, 0.006, 0.011, 0.005, -0.036, 0.386, 0.17, 0.07, 0.032, 0.016, -0.106,
-  -0.065,
+  -0.031, -0.001, 0.008, 0.007, 0.013, 0.008, -0.036, 0.556, 0.261, 0.123, 0.076, 0.053, -0.149,
+  0.003,
 ];
 
 /** How firmly a leg's weight, and each step of the curve over places, is held to the pooled one. */
-const LEG_PENALTY = 7;
+const LEG_PENALTY = 4;
 const CURVE_PENALTY = 70;
 
 /** The curve's height is left free: only its shape is pooled. */

@@ -1,50 +1,23 @@
 import { quantile } from 'simple-statistics';
-import type { YearResults } from '../../catalog/types';
 import { formAt, PLACE_KNOTS, WEIGHT_UNITS, type Form } from '../form';
 import { toStored } from '../historyFormat';
-import { fillTimes } from '../interpolate';
 import type { StationModel } from '../types';
+import { fitAcrossEditions, type EditionSample } from './editionOffsets';
+import type { Finisher } from './finishers';
 import { pooledPrior } from './prior';
 import { fitReach } from './reach';
-import { fitRobustly, residual, type Sample } from './regression';
+import { residual } from './regression';
 
 /** Besides the finish. Stations between these are interpolated, which keeps the model small. */
 const STEPS = [1, 2, 4, 8];
 
 const MIN_SAMPLE_COUNT = 10;
 
-/** More rows of one year would teach the fit that year's weather rather than the course. */
-const MAX_FINISHERS_A_YEAR = 700;
-
 /** Routes and stations drift, so each edition counts this much of the one after it. */
 const EDITION_DECAY = 0.8;
 
-export interface Finisher {
-  year: number;
-  /** For every station, the finish included. */
-  timesMin: (number | null)[];
-  filledMin: number[];
-}
-
-interface RunnerSample extends Sample {
-  year: number;
+interface RunnerSample extends EditionSample {
   form: Form;
-}
-
-/** Each year's finishers, thinned evenly by rank where the field is large. */
-export function finishersToFit(years: readonly YearResults[], typicalMin: number[]): Finisher[] {
-  return years.flatMap(({ year, runners }) => {
-    const ranked = runners
-      .filter(({ finish_min }) => finish_min !== null)
-      .sort((a, b) => a.finish_min! - b.finish_min!);
-    const length = Math.min(ranked.length, MAX_FINISHERS_A_YEAR);
-    return Array.from({ length }, (_, at) => {
-      const { arrival_min, finish_min } =
-        ranked[Math.floor(((at + 0.5) * ranked.length) / length)]!;
-      const timesMin = [...arrival_min, finish_min];
-      return { year, timesMin, filledMin: fillTimes(timesMin, typicalMin) };
-    });
-  });
 }
 
 function editionsOf(runners: readonly { year: number }[]): number[] {
@@ -64,8 +37,8 @@ function samplesBetween(
   return timed.map(({ year, timesMin, form }) => {
     const byRatioMin = (typicalMin[to]! - typicalMin[from]!) * form.slowness;
     const outcome = Math.log((timesMin[to]! - timesMin[from]!) / byRatioMin);
-    const weight = editionWeights[editions.indexOf(year)]!;
-    return { year, form, features: form.features, outcome, weight };
+    const age = editions.indexOf(year);
+    return { age, form, features: form.features, outcome, weight: editionWeights[age]! };
   });
 }
 
@@ -88,13 +61,14 @@ export function fitStationModel(
   for (const step of [...STEPS.filter((each) => each < stepsToFinish), stepsToFinish]) {
     const samples = samplesBetween(from, from + step, arrived, typicalMin);
     if (samples.length < MIN_SAMPLE_COUNT) continue;
-    const weights = fitRobustly(samples, prior);
+    const editionCount = new Set(samples.map(({ age }) => age)).size;
+    const weights = fitAcrossEditions(samples, editionCount, prior);
     const misses = samples.map((sample) => {
       return { error: residual(sample, weights), weight: sample.weight, form: sample.form };
     });
     model.steps.push(step);
     model.weights.push(weights.map((weight, at) => toStored(weight, WEIGHT_UNITS[at]!)));
-    model.reaches.push(fitReach(misses, editionsOf(samples).length, step));
+    model.reaches.push(fitReach(misses, editionCount, step));
   }
   return model;
 }
