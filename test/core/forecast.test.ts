@@ -51,6 +51,29 @@ describe('on a year that was not fitted', () => {
   });
 });
 
+describe('a leg that took a fifth longer in some of eight editions', () => {
+  function fifthLegMin(longYears: number[]) {
+    const editions = [2016, 2017, 2018, 2019, 2020, 2021, 2022, 2023].map((y) => simulateYear(y));
+    for (const { runners } of editions.filter(({ year }) => longYears.includes(year))) {
+      for (const runner of runners) {
+        const detourMin = (runner.arrival_min[4]! - runner.arrival_min[3]!) / 5;
+        runner.arrival_min = runner.arrival_min.map((min, at) => min! + (at < 4 ? 0 : detourMin));
+        runner.finish_min! += detourMin;
+      }
+    }
+    const changes = { history: fitCourseHistory(stations, editions) };
+    return likely(forecast([100, 200, 300, 400], changes), 4) - 400;
+  }
+
+  test('is expected to be long if the last two were', () => {
+    expect(fifthLegMin([2022, 2023])).toBeGreaterThan(112);
+  });
+
+  test('is expected as usual after a single detour years ago', () => {
+    expectNear(fifthLegMin([2020]), 100, 2);
+  });
+});
+
 describe('before the first check-in', () => {
   test("the window is the spread of the plan's reference finishers", () => {
     const reference = years
@@ -96,6 +119,14 @@ describe('rests and stops', () => {
     expect(forecast([100, 200, 300], { splits: planWith({ 2: 60 }) })).toEqual(plain);
   });
 
+  test('segments edited to a pace that the runner is keeping do not speed them up twice', () => {
+    const splits = planWith(stations.map(() => -10));
+    const [edited, unedited] = [forecast([90, 180, 270], { splits }), forecast([90, 180, 270])];
+    expect(likely(edited)).toBeCloseTo(likely(unedited));
+    expect(edited[FINISH]!.highMin).toBeCloseTo(unedited[FINISH]!.highMin);
+    expect(edited[FINISH]!.lowMin).toBeCloseTo(unedited[FINISH]!.lowMin - 50);
+  });
+
   test('a long stop moves the windows once the runner leaves', () => {
     expectNear(likely(forecast([100, 200, 300], { lastDepartureMin: 345 })), likely(plain) + 40, 1);
   });
@@ -127,6 +158,7 @@ describe('untidy races', () => {
     ['skipped stations', [null, 200, null, 400]],
     ['a time that needs 70 km/h', [100, 110, 300, 400]],
     ['a time out of order', [100, 5_000_000, 300, 400]],
+    ['forgotten stations tapped all at once', [398, 399, 399.5, 400]],
     ['a time before the start', [-20, 200, 300, 400]],
   ])('%s: the forecast is as good as unchanged', (_, reachedMin) => {
     expectNear(likely(forecast(reachedMin)), likely(steady), 3);
@@ -138,6 +170,13 @@ describe('untidy races', () => {
 
   test('a ten-hour halt is not taken for the pace of the rest of the race', () => {
     expect(likely(forecast([100, 200, 300, 1000])) - 1000).toBeLessThan(650);
+  });
+
+  test.each([
+    ['first', [700]],
+    ['second', [100, 800]],
+  ])('nor is one on the %s leg', (_, reachedMin) => {
+    expect(likely(forecast(reachedMin), reachedMin.length) - reachedMin.at(-1)!).toBeLessThan(260);
   });
 
   test.each([40, 250])('a runner unlike anyone, at %i minutes a leg, keeps that pace', (legMin) => {

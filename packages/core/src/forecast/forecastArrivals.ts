@@ -35,11 +35,15 @@ function windowsFromArrivals(input: ForecastInput): ArrivalWindow[] {
   // 1 at a station with a model. Elsewhere it is the ratio rule on what was expected there.
   const ratio = from === -1 ? 1 : timesMin[from]! / expectedFromMin;
   let baseMin = input.arrivalsMin[from] ?? 0;
+  let hopedMin = 0;
   return expected.map(({ elapsedMin, earlyFactor, lateFactor }, index) => {
-    if (index > from) baseMin += input.splits[index]!.added_min;
+    const addedMin = index > from ? input.splits[index]!.added_min : 0;
+    // Check-ins already show the runner's pace, so a shortened segment only opens the early end.
+    if (addedMin < 0 && from !== -1) hopedMin -= addedMin;
+    else baseMin += addedMin;
     const toGoMin = (elapsedMin - expectedFromMin) * ratio;
     return {
-      lowMin: baseMin + toGoMin * earlyFactor,
+      lowMin: baseMin + toGoMin * earlyFactor - hopedMin,
       likelyMin: baseMin + toGoMin,
       highMin: baseMin + toGoMin * lateFactor,
     };

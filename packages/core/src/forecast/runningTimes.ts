@@ -3,9 +3,9 @@ import { faultBetween, longestPossibleChain, type Sighting } from '../pacing/tim
 import { clamp } from './interpolate';
 import type { ForecastInput } from './types';
 
-/** What a leg takes beyond twice its expected time and an hour was a halt, not the runner's pace. */
+/** What a leg takes beyond twice its expected time and half an hour was a halt, not pace. */
 const HALT_FACTOR = 2;
-const HALT_SLACK_MIN = 60;
+const HALT_SLACK_MIN = 30;
 
 interface Arrival extends Sighting {
   index: number;
@@ -31,8 +31,13 @@ function possibleArrivals(input: ForecastInput, planMin: readonly number[]): Arr
   });
   const lateness = ({ elapsedMin, plannedMin }: Arrival): number =>
     Math.log(elapsedMin / plannedMin);
-  // The plan has one vote, which settles a contradiction between the only two arrivals.
-  const usualLateness = median([0, ...arrivals.map(lateness)]);
+  const isDisputed = (arrival: Arrival, at: number): boolean => {
+    const [before, after] = [arrivals[at - 1] ?? START, arrivals[at + 1]];
+    return Boolean(faultBetween(before, arrival) ?? (after && faultBetween(arrival, after)));
+  };
+  // The plan has one vote. Forgotten stations that were tapped all at once have none.
+  const undisputed = arrivals.filter((arrival, at) => !isDisputed(arrival, at));
+  const usualLateness = median([0, ...undisputed.map(lateness)]);
   return longestPossibleChain(arrivals, (arrival) => Math.abs(lateness(arrival) - usualLateness));
 }
 
@@ -47,10 +52,18 @@ function legBetween(start: Arrival, end: Arrival, splits: ForecastInput['splits'
   };
 }
 
+/** How the legs without a planned rest went against the plan. With none, they went to plan. */
+function usualSlowness(legs: readonly Leg[]): number {
+  const unbroken = legs.filter(({ plannedRestMin }) => plannedRestMin === 0);
+  return unbroken.length > 0 ? median(unbroken.map((leg) => leg.tookMin / leg.plannedMin)) : 1;
+}
+
 /** A planned rest counts only as far as the leg shows it, since the runner may have pressed on. */
-function restTakenMin({ tookMin, plannedMin, plannedRestMin }: Leg, slowness: number): number {
-  const expectedMin = plannedMin * slowness;
-  const haltMin = tookMin - HALT_FACTOR * expectedMin - HALT_SLACK_MIN;
+function restTakenMin(leg: Leg, legs: readonly Leg[]): number {
+  const { tookMin, plannedMin, plannedRestMin } = leg;
+  // Early in a race, a halt that had a say in its own expected time would pass for pace.
+  const expectedMin = plannedMin * usualSlowness(legs.filter((other) => other !== leg));
+  const haltMin = tookMin - HALT_FACTOR * Math.max(expectedMin, plannedMin) - HALT_SLACK_MIN;
   return Math.max(haltMin, clamp(tookMin - expectedMin, 0, plannedRestMin));
 }
 
@@ -62,14 +75,11 @@ export function runningTimes(input: ForecastInput, planMin: readonly number[]): 
   const legs = possibleArrivals(input, planMin).map((arrival, at, arrivals) =>
     legBetween(arrivals[at - 1] ?? START, arrival, input.splits),
   );
-  const unbroken = legs.filter(({ plannedRestMin }) => plannedRestMin === 0);
-  const slowness =
-    unbroken.length > 0 ? median(unbroken.map((leg) => leg.tookMin / leg.plannedMin)) : 1;
 
   const timesMin = planMin.map((): number | null => null);
   let restedMin = 0;
   for (const leg of legs) {
-    restedMin += restTakenMin(leg, slowness);
+    restedMin += restTakenMin(leg, legs);
     timesMin[leg.end.index] = leg.end.elapsedMin - restedMin;
   }
   return timesMin;
