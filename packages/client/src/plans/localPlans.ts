@@ -33,7 +33,7 @@ export async function readPlanStates(
     const queued = rows.map(({ command }) => JSON.parse(command) as Command);
     const base =
       confirmedPlans.find((plan) => plan.id === id) ?? (await readFormerPlan(db, queued));
-    const hold = rows[0]?.refusal;
+    const hold = rows.find(({ refusal }) => refusal !== null)?.refusal;
     const heldReason = hold ? (JSON.parse(hold) as Refusal).message : null;
     states.push({ id, plan: replayCommands(base, queued, recorder), queued, heldReason });
   }

@@ -1,36 +1,16 @@
 import type { Command } from '@pace/core/sync/commands';
-import { SYNC_LIMITS } from '@pace/core/sync/limits';
 import type { PushReply } from '@pace/core/sync/protocol';
 import { readVersions, storeUnlessOvertaken } from '../plans/confirmedPlans';
-import { readPlanStates, type PlanState } from '../plans/localPlans';
+import { readPlanStates } from '../plans/localPlans';
 import { storeVerdict } from '../plans/outbox';
 import type { Replica } from '../plans/replica';
 import type { PlanDatabase } from '../plans/tables';
 import type { Monitoring } from '../platform/monitoring';
+import { nextBatch } from './batches';
 import type { Step } from './sender';
 
 /** Sends one plan's commands. It throws as `sendRequest` does. */
 export type PushCommands = (planId: string, commands: Command[]) => Promise<PushReply>;
-
-/** Even with a browser's headers, a request during a race stays under 2 kB. */
-const LIVE_BATCH_CHARS = 1100;
-const USUAL_BATCH_CHARS = 16_000;
-const MOST_BYTES_PER_CHAR = 3;
-
-function batchChars({ plan, heldReason }: PlanState): number {
-  if (plan?.status === 'live') return LIVE_BATCH_CHARS;
-  // A held race is let in only when the server sees its start and its end together.
-  return heldReason ? SYNC_LIMITS.requestBytes / MOST_BYTES_PER_CHAR : USUAL_BATCH_CHARS;
-}
-
-/** Always from the head of the queue, so that not even a late request is out of order. */
-function nextBatch(state: PlanState): Command[] {
-  let roomChars = batchChars(state);
-  return state.queued.slice(0, SYNC_LIMITS.commandsPerRequest).filter((command, index) => {
-    roomChars -= JSON.stringify(command).length;
-    return index === 0 || roomChars >= 0;
-  });
-}
 
 function readWaitingPlans(db: PlanDatabase) {
   return db
