@@ -131,6 +131,14 @@ test('a finish is summarized with its time and percentile, and a DNF with neithe
   });
 });
 
+test('a finish is ranked with its seconds, since a field is dense just before the cutoff', () => {
+  const finish_percentiles_min = Array.from({ length: 101 }, (_, rank) => 1325 + rank / 2);
+  const ended = { status: 'completed', finished_at: '2027-06-27T10:30:59.000Z' } as const;
+  const plan = makeLivePlan([], { ...ended, outcome: 'finished' });
+  const summary = summarizePlan({ ...plan, course: { ...plan.course, finish_percentiles_min } });
+  expect(summary).toMatchObject({ actual_finish_min: 1350, finish_percentile: 52 });
+});
+
 describe('the schemas', () => {
   const strict = { strict: true };
 
