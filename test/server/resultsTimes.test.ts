@@ -41,9 +41,15 @@ describe('elapsed times', () => {
     ['a time that is too late', '2:30,33:00,23:00,26:00'],
     ['a time that a day later would follow the finish', '2:30,12:00,8:00,28:05'],
     ['a time that a day later would be past the cutoff', '3:10,17:00,12:00,'],
+    ['a time that a day later would be far too slow', '2:20,11:00,8:30,'],
     ['nonsense hours', '2:30,9999:00,23:00,26:00'],
   ])('keeps %s as published', async (_, written) => {
     expect(await readLast([...ELAPSED_FIELD, written])).toBe(written);
+  });
+
+  test('restores the last time of a runner who was stopped just after the cutoff', async () => {
+    const wrapped = ['2:20,11:00,21:30,1:00', '2:30,12:00,0:20,4:05', '3:00,15:00,5:00,10:00'];
+    expect(await readLast([...wrapped, '3:20,18:00,12:05,'])).toBe('3:20,18:00,36:05,');
   });
 
   test('refuses a clock time among them', async () => {
@@ -104,6 +110,15 @@ describe('clock times', () => {
   ])('allows for the clocks changing after a start on %s', async (date, written) => {
     const facts = { years: { 2025: { coverage: 'starters', date } } };
     expect(await readLast([written], { facts })).toBe('2:30,12:00,24:20,28:05');
+  });
+
+  test('name a row whose runner may have rested for over 12 hours', async () => {
+    const remarksOn = async (...rows: string[]) => {
+      const text = [HEADER, ...CLOCK_FIELD, ...rows].join('\n');
+      return (await readAsClean(text, { facts: { cutoff: '48:00' } })).remarks;
+    };
+    expect(await remarksOn('07:20,16:00,16:30,20:00')).toMatch(/may be a day later.*: row 5\./);
+    expect(await remarksOn()).not.toContain('a day later');
   });
 
   test('are refused without a start', async () => {

@@ -2,7 +2,7 @@ import { median } from 'simple-statistics';
 import type { Entry } from './entry';
 import { InputError } from './inputError';
 import { allowForClockChange, namesItsDay, sinceStartS, type RaceClock } from './raceClock';
-import { DAY_S, formatSeconds, LONGEST_SLIP_S, withinDay } from './seconds';
+import { DAY_S, formatSeconds, HOUR_S, LONGEST_SLIP_S, withinDay } from './seconds';
 import { arrivalSlot, isDeparture } from './slots';
 
 /** Elapsed seconds by slot. */
@@ -14,8 +14,8 @@ export interface Field {
   cutoffS: number;
   /** By slot; `null` where times are elapsed. */
   clocks: (RaceClock | null)[];
-  /** Whether elapsed hours may have started again from 0 at 24. */
-  mayWrap: boolean;
+  /** Where elapsed hours may have started again from 0 at 24. */
+  wraps: 'nowhere' | 'inStrayCells' | 'throughout';
 }
 
 /** Winners and the last runners, as shares of the typical time. */
@@ -23,6 +23,8 @@ const FASTEST = 0.4;
 const SLOWEST = 1.6;
 const IMPOSSIBLY_FAST = 0.35;
 const IMPOSSIBLY_SLOW = 2.2;
+/** Further behind the runner's pace than this, a restored hour is more likely a typo. */
+const LONGEST_DELAY_S = 6 * HOUR_S;
 /** Timers list some finishers from after the cutoff. */
 const LATEST_FINISH_OF_CUTOFF = 1.25;
 /** Enough that a wrong arrival and departure at one station are outvoted. */
@@ -56,14 +58,31 @@ function couldHaveWrapped(seconds: number, typicalS: number): boolean {
   return seconds >= 0 && seconds < DAY_S && seconds + DAY_S < IMPOSSIBLY_SLOW * typicalS;
 }
 
-/** Too early as written, given the runner's previous station, yet in order a day later. */
-function needsLaterDay(writtenS: number, times: Times, slot: number, { typicalS }: Field): boolean {
+/** The runner's time at their previous station, and the leg from there at their pace so far. */
+function legTo(
+  slot: number,
+  times: Times,
+  { typicalS }: Field,
+): { previousS: number; expectedLegS: number } {
   const previous = times.slice(0, arrivalSlot(slot)).findLastIndex(Boolean);
   const previousS = times[previous] ?? 0;
   const typicalLegS = (typicalS[slot] ?? 0) - (typicalS[previous] ?? 0);
   const pace = previousS ? paceOf(previousS, typicalS[previous] ?? previousS) : 1;
-  const isTooEarly = writtenS < previousS + IMPOSSIBLY_FAST * pace * typicalLegS;
-  return isTooEarly && (times[slot] ?? 0) >= previousS;
+  return { previousS, expectedLegS: pace * typicalLegS };
+}
+
+/** Too early as written, yet in order a day later. An unusual wrap must also fit the pace. */
+function needsLaterDay(writtenS: number, times: Times, slot: number, field: Field): boolean {
+  const { previousS, expectedLegS } = legTo(slot, times, field);
+  const legS = (times[slot] ?? 0) - previousS;
+  const isTooEarly = writtenS < previousS + IMPOSSIBLY_FAST * expectedLegS;
+  const isUsualWrap = field.wraps === 'throughout' && previousS + legS < field.cutoffS;
+  return isTooEarly && legS >= 0 && (isUsualWrap || legS <= expectedLegS + LONGEST_DELAY_S);
+}
+
+/** A runner who is timed out gets to their last station a little after the cutoff. */
+function latestDropS({ cutoffS, wraps }: Field): number {
+  return wraps === 'throughout' ? cutoffS + LONGEST_SLIP_S : cutoffS;
 }
 
 /** An elapsed time that is merely out of order has not wrapped, and stays as published. */
@@ -76,7 +95,7 @@ function undoFalseWraps(times: Times, { stamps }: Entry, field: Field): void {
       timeS === writtenS || (timeS < limitS && needsLaterDay(writtenS, times, slot, field));
     if (!stands) times[slot] = writtenS;
     if (stands && timeS > 0) limitS = timeS + (isDeparture(slot) ? LONGEST_SLIP_S : 1);
-    else if (slot === times.length - 1) limitS = field.cutoffS;
+    else if (slot === times.length - 1) limitS = latestDropS(field);
   }
 }
 
@@ -100,7 +119,7 @@ export function toElapsed(entry: Entry, field: Field): Times {
             : onOnlyPossibleDay(seconds, typicalS, field, entry);
       }
       if (clock.change) seconds = allowForClockChange(seconds, expectedS(), clock);
-    } else if (field.mayWrap && couldHaveWrapped(seconds, typicalS)) {
+    } else if (field.wraps !== 'nowhere' && couldHaveWrapped(seconds, typicalS)) {
       seconds = onNearestDay(seconds, expectedS(), field);
     }
     paces.push(paceOf(seconds, typicalS));
@@ -108,6 +127,21 @@ export function toElapsed(entry: Entry, field: Field): Times {
   });
   undoFalseWraps(times, entry, field);
   return times;
+}
+
+/**
+ * A rest of over half a day puts a time without a day on the day before, where its leg comes out
+ * far too short. A mistyped cell looks the same, so this is for the maintainer to judge.
+ */
+export function mayBeADayEarly(times: Times, { stamps }: Entry, field: Field): boolean {
+  return stamps.some((stamp, slot) => {
+    const [timeS, clock] = [times[slot] ?? 0, field.clocks[slot]];
+    if (!stamp || timeS + DAY_S > field.cutoffS) return false;
+    if (clock ? namesItsDay(stamp, clock) : field.wraps !== 'throughout') return false;
+    const { previousS, expectedLegS } = legTo(slot, times, field);
+    const legS = timeS - previousS;
+    return expectedLegS - legS > LONGEST_SLIP_S && legS * (legS + DAY_S) < expectedLegS ** 2;
+  });
 }
 
 /** Adds up the field's median legs, which are known before any time's day is. */

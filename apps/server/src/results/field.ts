@@ -1,3 +1,4 @@
+import { cumulativeEffortKm } from '@pace/core/pacing/arrivals';
 import { decideBasis, decideFinishBasis } from './basis';
 import type { HeaderHints } from './columns';
 import { findTypicalTimes, type Field } from './days';
@@ -8,18 +9,19 @@ import { DAY_S, formatSeconds, HOUR_S } from './seconds';
 import type { CourseDefinition, CourseStation } from './types';
 
 const ROWS_STUDIED = 1000;
-/** The usual rule of thumb: 100 m of climb costs as much as a kilometre. */
-const CLIMB_M_PER_KM = 100;
 const SLOWEST_FIELD_S_PER_KM = 2 * HOUR_S;
 
 function effortBySlot(stations: CourseStation[]): number[] {
-  let climbM = 0;
-  const efforts = stations.flatMap(({ cum_km, seg_gain_m }) => {
-    climbM += seg_gain_m ?? 0;
-    const effortKm = cum_km + climbM / CLIMB_M_PER_KM;
-    return [effortKm, effortKm];
-  });
-  return efforts.slice(0, -1);
+  return cumulativeEffortKm(stations)
+    .flatMap((effortKm) => [effortKm, effortKm])
+    .slice(0, -1);
+}
+
+function findWraps(entries: Entry[], { isCatalogFormat }: HeaderHints): Field['wraps'] {
+  const pass24 = (stamps: Entry['stamps']): boolean =>
+    stamps.some((stamp) => stamp && stamp.seconds >= DAY_S);
+  if (isCatalogFormat && entries.some(({ stamps }) => pass24(stamps))) return 'nowhere';
+  return entries.some(({ stamps }) => pass24(stamps.slice(0, -1))) ? 'inStrayCells' : 'throughout';
 }
 
 function requireKnownStart(
@@ -81,11 +83,9 @@ export function studyField(
   );
   const typicalS = findTypicalTimes(dayless, effortKm);
   requireBelievablePace(typicalS, effortKm, entries);
-  const passes24 = ({ stamps }: Entry): boolean =>
-    stamps.some((stamp) => stamp && stamp.seconds >= DAY_S);
   return {
     typicalS,
-    mayWrap: !(hints.isCatalogFormat && timedEntries.some(passes24)),
+    wraps: findWraps(timedEntries, hints),
     cutoffS: (course.facts.cutoff_minutes ?? Infinity) * 60,
     clocks,
   };

@@ -1,4 +1,4 @@
-import { toElapsed, type Field, type Times } from './days';
+import { mayBeADayEarly, toElapsed, type Field, type Times } from './days';
 import type { Entry } from './entry';
 import { InputError } from './inputError';
 import { remarkOnRows } from './remarks';
@@ -53,6 +53,7 @@ export function toRunners(writtenEntries: Entry[], field: Field): ResultsFile {
   const unofficialLimitS = entries.some(hasOfficialTime) ? field.cutoffS : Infinity;
   const [clock] = field.clocks;
   const unwrapped: Entry[] = [];
+  const doubtful: Entry[] = [];
   const withoutFinish: Entry[] = [];
   const runners = entries.map((entry) => {
     const times = toElapsed(entry, hasOfficialTime(entry) ? officialField : field);
@@ -60,6 +61,7 @@ export function toRunners(writtenEntries: Entry[], field: Field): ResultsFile {
     if (!clock && entry.stamps.some((stamp, slot) => stamp && stamp.seconds !== times[slot])) {
       unwrapped.push(entry);
     }
+    if (mayBeADayEarly(times, entry, field)) doubtful.push(entry);
     if (runner.finish_min === null && (entry.status === 'finished' || times.at(-1))) {
       withoutFinish.push(entry);
     }
@@ -68,6 +70,7 @@ export function toRunners(writtenEntries: Entry[], field: Field): ResultsFile {
   const remarks = [
     ...(clock ? [`Read as clock times, with the start at ${formatSeconds(clock.startS)}.`] : []),
     ...remarkOnRows('Hours that wrapped at 24 were restored', unwrapped),
+    ...remarkOnRows('A time is far too early, and may be a day later. Check', doubtful),
     ...remarkOnRows('No official finish time, so counted as dropped', withoutFinish),
   ];
   return { runners, remarks };

@@ -1,3 +1,4 @@
+import { PLAN_LIMITS } from '@pace/core/plan/limits';
 import { cleanLine } from '@pace/core/text/clean';
 import { boolean, object, string } from 'yup';
 import { blamingPath, InputError } from './inputError';
@@ -7,7 +8,6 @@ import type { CourseStation } from './types';
 import { cutoffText, decimal, metres, positionFields, toMinutes, validate } from './validation';
 import { toWords } from './words';
 
-const MAX_STATIONS = 200;
 const LONGEST_NAME = 200;
 
 const yesOrNo = boolean()
@@ -81,8 +81,10 @@ function toStations(rows: string[][]): StationsFile {
   const body = [...rows.entries()].filter(
     ([index, cells]) => index > headerIndex && cells.some(Boolean),
   );
-  if (body.length < 2 || body.length > MAX_STATIONS) {
-    throw new InputError(`A course needs 2 to ${MAX_STATIONS} stations, the finish included.`);
+  if (body.length < 2 || body.length > PLAN_LIMITS.stations) {
+    throw new InputError(
+      `A course needs 2 to ${PLAN_LIMITS.stations} stations, the finish included.`,
+    );
   }
   let previousKm = 0;
   const stations = body.map(([index, cells], position) => {

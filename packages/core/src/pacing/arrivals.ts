@@ -11,7 +11,7 @@ const ROUNDING_SLACK_MIN = 1e-9;
 
 type Place = Pick<Station, 'cum_km' | 'seg_gain_m'>;
 
-function cumulativeEffortKm(stations: Place[]): number[] {
+export function cumulativeEffortKm(stations: Place[]): number[] {
   let climbM = 0;
   return stations.map(({ cum_km, seg_gain_m }) => {
     climbM += seg_gain_m ?? 0;
