@@ -26,7 +26,6 @@ export function createPhonePlatform({ serverUrl, sentryDsn }: PhoneSettings): Pl
     ...link,
     sql,
     quickStore: createQuickStore(sql),
-    secrets: keychain,
     network: createPhoneNetwork(),
     auth: createHttpAuthClient(link, tokensInSecrets(keychain)),
     liveFeed: createSocketLiveFeed(link),

@@ -19,7 +19,6 @@ export function createBrowserPlatform(settled: Promise<void>): Platform {
     ...link,
     sql: createBrowserSql(),
     quickStore: createLocalStore('pace.quick.'),
-    secrets: createLocalStore('pace.secrets.'),
     network: browserNetwork,
     siblings: createTabSiblings(),
     auth: createHttpAuthClient(link, tokensInCookies),

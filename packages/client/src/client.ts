@@ -10,6 +10,7 @@ import { createSessionStore } from './session/sessionStore';
 import type { SessionStore } from './session/types';
 import { createShareStore, type ShareStore } from './sharing/shareStore';
 import { accountDatabaseName, openAccountDatabase } from './storage/accountDatabase';
+import type { Store } from './store';
 import { createAccountSync } from './sync/accountSync';
 import type { Sync } from './sync/types';
 import { createUsage, type Usage } from './usage/usage';
@@ -27,7 +28,7 @@ export interface AccountClient {
 /** Everything that the screens use. */
 export interface Client {
   platform: Platform;
-  store: ReturnType<typeof createStore>;
+  store: Store;
   session: SessionStore;
   catalog: CatalogStore;
   following: FollowingStore;
@@ -61,20 +62,14 @@ export function createClient(platform: Platform): Client {
     const api = session.apiFor(userId);
     const wakeSender = (): void => planSync.sync.wake();
     const requests = createRequestStore({ platform, store, db, api, wakeSender });
-    const tasks = [requests.task, session.profileTask(userId), usage.task(userId)];
+    const profileTask = session.profileTask(userId);
+    const tasks = [requests.task, profileTask, usage.task(userId)];
     const planSync = createAccountSync({ platform, store, userId, db, api, tasks });
     return {
       userId,
       plans: planSync.plans,
       sync: planSync.sync,
-      shares: createShareStore({
-        platform,
-        store,
-        db,
-        api,
-        sync: planSync.sync,
-        profileTask: session.profileTask(userId),
-      }),
+      shares: createShareStore({ platform, store, db, api, sync: planSync.sync, profileTask }),
       requests,
       async close() {
         await planSync.close();

@@ -1,12 +1,14 @@
 import { findListing } from '@pace/core/catalog/browse';
 import type { CatalogIndex, CourseData } from '@pace/core/catalog/types';
 import type { CourseHistory } from '@pace/core/forecast/types';
-import { atom, type Atom, type createStore, type PrimitiveAtom } from 'jotai/vanilla';
+import { atom, type Atom, type PrimitiveAtom } from 'jotai/vanilla';
 import { ServerError } from '../http/errors';
 import type { HttpLink } from '../http/request';
 import { keepFresh, oneAtATime } from '../keepFresh';
 import type { Loadable } from '../loadable';
+import { perKey } from '../perKey';
 import type { Platform } from '../platform/platform';
+import type { Store } from '../store';
 import { createCatalogSource } from './catalogSource';
 
 /** Each atom shows what the device has at once, and asks the server only while it is watched. */
@@ -20,14 +22,9 @@ export interface CatalogStore {
   close(): Promise<void>;
 }
 
-function perSlug<Value>(create: (slug: string) => Value): (slug: string) => Value {
-  const made = new Map<string, Value>();
-  return (slug) => made.get(slug) ?? made.set(slug, create(slug)).get(slug)!;
-}
-
 export function createCatalogStore(
   platform: HttpLink & Pick<Platform, 'sql' | 'network' | 'bundledCatalog'>,
-  store: ReturnType<typeof createStore>,
+  store: Store,
 ): CatalogStore {
   const source = createCatalogSource(platform);
 
@@ -92,13 +89,13 @@ export function createCatalogStore(
 
   return {
     indexAtom,
-    courseAtom: perSlug((slug) =>
+    courseAtom: perKey((slug) =>
       localFirstAtom(
         () => source.readCourse(slug),
         (held) => updateCourse(slug, held),
       ),
     ),
-    historyAtom: perSlug(historyAtom),
+    historyAtom: perKey(historyAtom),
     loadHistory,
     close: source.close,
   };

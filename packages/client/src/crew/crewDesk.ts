@@ -5,7 +5,6 @@ import type { CrewMember } from '@pace/core/sharing/types';
 import type { Command } from '@pace/core/sync/commands';
 import type { PushReply, TaggedPlan } from '@pace/core/sync/protocol';
 import { refused } from '@pace/core/sync/verdicts';
-import type { createStore } from 'jotai/vanilla';
 import type { Follow } from '../following/types';
 import { ServerError } from '../http/errors';
 import { sendRequest } from '../http/request';
@@ -13,6 +12,7 @@ import { planMigration, type PlanTables } from '../plans/tables';
 import type { PlanStore } from '../plans/types';
 import type { Platform } from '../platform/platform';
 import { openDeviceDatabase } from '../storage/deviceDatabase';
+import type { Store } from '../store';
 import { createPlanSync } from '../sync/planSync';
 import type { Sync } from '../sync/types';
 import { createCrewDownlink, type CrewDownlink } from './crewDownlink';
@@ -36,7 +36,7 @@ export interface CrewDesk {
 /** `member` is read afresh each time, since a name can be given after the first tap. */
 export function openCrewDesk(
   platform: Platform,
-  store: ReturnType<typeof createStore>,
+  store: Store,
   { token, follow_id }: Pick<Follow, 'token' | 'follow_id'>,
   member: () => CrewMember,
 ): CrewDesk {

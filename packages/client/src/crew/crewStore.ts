@@ -1,10 +1,11 @@
 import { cleanCrewName } from '@pace/core/sharing/crewMember';
 import type { CrewMember } from '@pace/core/sharing/types';
-import { atom, type Atom, type createStore, type PrimitiveAtom } from 'jotai/vanilla';
+import { atom, type Atom, type PrimitiveAtom } from 'jotai/vanilla';
 import type { Follow, FollowingStore } from '../following/types';
 import { newId } from '../ids';
 import type { Loadable } from '../loadable';
 import type { Platform } from '../platform/platform';
+import type { Store } from '../store';
 import type { CrewDesk } from './crewDesk';
 
 const MEMBER_KEY = 'crew-member.v1';
@@ -23,7 +24,7 @@ export interface CrewStore {
 
 export function createCrewStore(
   platform: Platform,
-  store: ReturnType<typeof createStore>,
+  store: Store,
   following: FollowingStore,
 ): CrewStore {
   const memberAtom = atom<CrewMember>({ key: newId(), name: '' });

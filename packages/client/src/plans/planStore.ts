@@ -3,6 +3,7 @@ import { issueCommand, type CommandStamp } from '@pace/core/sync/commands';
 import { refused } from '@pace/core/sync/verdicts';
 import { atom, type Atom, type Getter } from 'jotai/vanilla';
 import type { Loadable } from '../loadable';
+import { perKey } from '../perKey';
 import { isAnotherPlanLive } from './localPlans';
 import { keepRefused, RefusedError, tryToQueue } from './outbox';
 import type { Replica } from './replica';
@@ -23,7 +24,6 @@ function newestFirst(a: PlanSummary, b: PlanSummary): number {
 
 export function createPlanStore(options: PlanStoreOptions): PlanStore {
   const { replica, absenceAtom } = options;
-  const planAtoms = new Map<string, Atom<Loadable<LocalPlan>>>();
 
   function notLoaded(get: Getter): Loadable<never> {
     const message = get(replica.faultAtom);
@@ -37,19 +37,15 @@ export function createPlanStore(options: PlanStoreOptions): PlanStore {
     return { state: 'ready', value: [...summaries.values()].sort(newestFirst) };
   });
 
-  function planAtom(planId: string): Atom<Loadable<LocalPlan>> {
-    const found =
-      planAtoms.get(planId) ??
-      atom((get): Loadable<LocalPlan> => {
-        const state = get(replica.stateAtom(planId));
-        if (!state) return notLoaded(get);
-        const { plan, queued, heldReason } = state;
-        if (plan) return { state: 'ready', value: { plan, queued, heldReason } };
-        return { state: queued.length > 0 ? 'missing' : get(absenceAtom) };
-      });
-    planAtoms.set(planId, found);
-    return found;
-  }
+  const planAtom = perKey((planId) =>
+    atom((get): Loadable<LocalPlan> => {
+      const state = get(replica.stateAtom(planId));
+      if (!state) return notLoaded(get);
+      const { plan, queued, heldReason } = state;
+      if (plan) return { state: 'ready', value: { plan, queued, heldReason } };
+      return { state: queued.length > 0 ? 'missing' : get(absenceAtom) };
+    }),
+  );
 
   const change: PlanStore['change'] = async (planId, wanted) => {
     const stamp = options.stamp(planId);

@@ -1,8 +1,9 @@
 import { summarizePlan } from '@pace/core/plan/summary';
 import type { Plan, PlanSummary, Recorder } from '@pace/core/plan/types';
 import { Mutex } from 'async-mutex';
-import { atom, type Atom, type createStore, type PrimitiveAtom } from 'jotai/vanilla';
+import { atom, type Atom, type PrimitiveAtom } from 'jotai/vanilla';
 import type { Siblings } from '../platform/device';
+import type { Store } from '../store';
 import { readBacklog, type Backlog } from './backlog';
 import { readPlanStates, readSummaries, storeSummary, type PlanState } from './localPlans';
 import type { PlanDatabase } from './tables';
@@ -13,7 +14,7 @@ export interface ReplicaOptions {
   name: string;
   recorder: Recorder;
   siblings: Siblings;
-  store: ReturnType<typeof createStore>;
+  store: Store;
   onSiblingChange(): void;
 }
 

@@ -28,8 +28,6 @@ export interface Platform extends ServerLink {
   sql: SqlStorage;
   /** For what must show before the website's SQLite has opened: the session and followed runners. */
   quickStore: KeyValueStore;
-  /** The keychain on phones. */
-  secrets: KeyValueStore;
   network: NetworkState;
   siblings: Siblings;
   auth: AuthClient;

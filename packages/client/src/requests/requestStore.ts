@@ -3,7 +3,7 @@ import {
   type RaceRequest,
   type RaceRequestForm,
 } from '@pace/core/requests/raceRequest';
-import { atom, type Atom, type createStore } from 'jotai/vanilla';
+import { atom, type Atom } from 'jotai/vanilla';
 import type { Api } from '../http/api';
 import { ServerError } from '../http/errors';
 import { newId } from '../ids';
@@ -11,6 +11,7 @@ import { keepFresh, oneAtATime } from '../keepFresh';
 import type { Loadable } from '../loadable';
 import type { Platform } from '../platform/platform';
 import type { AccountDatabase } from '../storage/accountDatabase';
+import type { Store } from '../store';
 import type { BackgroundTask } from '../sync/backgroundTask';
 import type { LocalRequest } from './tables';
 
@@ -26,7 +27,7 @@ export interface RequestStore {
 
 interface RequestStoreParts {
   platform: Pick<Platform, 'clock' | 'network'>;
-  store: ReturnType<typeof createStore>;
+  store: Store;
   db: Promise<AccountDatabase>;
   api: Api;
   wakeSender(): void;
@@ -52,13 +53,8 @@ export function createRequestStore(parts: RequestStoreParts): RequestStore {
   }
 
   async function save(request: LocalRequest): Promise<void> {
-    await (
-      await db
-    )
-      .insertInto('race_requests')
-      .values(request)
-      .onConflict((conflict) => conflict.column('id').doUpdateSet(request))
-      .execute();
+    const insert = (await db).insertInto('race_requests').values(request);
+    await insert.onConflict((conflict) => conflict.column('id').doUpdateSet(request)).execute();
   }
 
   async function remove(id: string): Promise<void> {

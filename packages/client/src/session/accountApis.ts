@@ -1,6 +1,7 @@
 import { createApi, type Api } from '../http/api';
 import { SessionExpiredError } from '../http/errors';
 import type { ApiRequest, HttpLink } from '../http/request';
+import { perKey } from '../perKey';
 import type { AuthClient } from './authClient';
 import type { SessionCache } from './sessionCache';
 
@@ -26,11 +27,8 @@ export function createAccountApis(
   auth: AuthClient,
   cache: SessionCache,
 ): (userId: string) => Api {
-  const apis = new Map<string, Api>();
-  return (userId) => {
+  return perKey((userId) => {
     const mark = (expired: boolean) => cache.updateAccount(userId, () => ({ expired }));
-    const api = apis.get(userId) ?? markingExpiry(createApi(link, auth, userId), mark);
-    apis.set(userId, api);
-    return api;
-  };
+    return markingExpiry(createApi(link, auth, userId), mark);
+  });
 }

@@ -1,8 +1,9 @@
 import type { Profile, ProfileChange } from '@pace/core/account/types';
 import type { Units } from '@pace/core/plan/types';
 import { Mutex } from 'async-mutex';
-import { atom, type Atom, type createStore } from 'jotai/vanilla';
+import { atom, type Atom } from 'jotai/vanilla';
 import type { Platform } from '../platform/platform';
+import type { Store } from '../store';
 
 interface CachedAccount {
   /** As the server last gave it. */
@@ -44,7 +45,7 @@ const NO_SESSION: CachedSession = { account: null, unsent: {}, device_units: 'mi
 
 export function createSessionCache(
   { quickStore, siblings }: Pick<Platform, 'quickStore' | 'siblings'>,
-  store: ReturnType<typeof createStore>,
+  store: Store,
 ): SessionCache {
   // Kept as text, so that reading the same session again wakes nobody.
   const textAtom = atom<string | null>(null);

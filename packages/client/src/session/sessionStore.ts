@@ -1,10 +1,10 @@
 import type { RedeemForm } from '@pace/core/account/schemas';
 import type { Profile, ProfileReply } from '@pace/core/account/types';
 import { Mutex } from 'async-mutex';
-import type { createStore } from 'jotai/vanilla';
 import { SessionExpiredError } from '../http/errors';
 import type { HttpLink } from '../http/request';
 import type { Platform } from '../platform/platform';
+import type { Store } from '../store';
 import { createAccountApis } from './accountApis';
 import type { SignInOutcome } from './authClient';
 import { settleFarewells } from './farewells';
@@ -18,7 +18,7 @@ type SessionPlatform = HttpLink & Pick<Platform, 'auth' | 'quickStore' | 'siblin
 
 export function createSessionStore(
   platform: SessionPlatform,
-  store: ReturnType<typeof createStore>,
+  store: Store,
   hooks: SessionHooks,
 ): SessionStore {
   const { auth, clock, network } = platform;

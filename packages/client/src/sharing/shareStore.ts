@@ -1,11 +1,13 @@
 import type { LinkKind, PlanLinks } from '@pace/core/sharing/types';
-import { atom, type Atom, type createStore, type PrimitiveAtom } from 'jotai/vanilla';
+import { atom, type Atom, type PrimitiveAtom } from 'jotai/vanilla';
 import type { Api } from '../http/api';
 import { OfflineError, ServerError } from '../http/errors';
 import { keepFresh } from '../keepFresh';
 import type { Loadable } from '../loadable';
+import { perKey } from '../perKey';
 import type { Platform } from '../platform/platform';
 import type { AccountDatabase } from '../storage/accountDatabase';
+import type { Store } from '../store';
 import type { BackgroundTask } from '../sync/backgroundTask';
 import type { Sync } from '../sync/types';
 
@@ -24,7 +26,7 @@ export interface ShareStore {
 
 interface ShareStoreOptions {
   platform: Pick<Platform, 'clock' | 'network'>;
-  store: ReturnType<typeof createStore>;
+  store: Store;
   db: Promise<AccountDatabase>;
   api: Api;
   sync: Pick<Sync, 'statusAtom' | 'wake'>;
@@ -53,17 +55,12 @@ function waitForSync({ platform, store, sync }: ShareStoreOptions, planId: strin
 
 export function createShareStore(options: ShareStoreOptions): ShareStore {
   const { platform, store, db, api } = options;
-  const linksAtoms = new Map<string, PrimitiveAtom<Loadable<PlanLinks>>>();
+  const linksAtom = perKey(createLinksAtom);
   let changeCount = 0;
 
   async function readCached(planId: string): Promise<PlanLinks | null> {
-    const row = await (
-      await db
-    )
-      .selectFrom('plan_links')
-      .select('links')
-      .where('plan_id', '=', planId)
-      .executeTakeFirst();
+    const links = (await db).selectFrom('plan_links').select('links');
+    const row = await links.where('plan_id', '=', planId).executeTakeFirst();
     return JSON.parse(row?.links ?? 'null');
   }
 
@@ -93,12 +90,9 @@ export function createShareStore(options: ShareStoreOptions): ShareStore {
     }
   }
 
-  function linksAtom(planId: string): PrimitiveAtom<Loadable<PlanLinks>> {
-    const known = linksAtoms.get(planId);
-    if (known) return known;
+  function createLinksAtom(planId: string): PrimitiveAtom<Loadable<PlanLinks>> {
     const created = atom<Loadable<PlanLinks>>({ state: 'loading' });
     created.onMount = () => keepFresh(platform, () => refresh(planId), FOLLOWERS_REFRESH_MS);
-    linksAtoms.set(planId, created);
     return created;
   }
 

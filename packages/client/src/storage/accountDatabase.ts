@@ -1,26 +1,16 @@
 import type { Kysely } from 'kysely';
 import { planMigration, type PlanTables } from '../plans/tables';
 import type { SqlStorage } from '../platform/sql';
-import { shareMigration, type ShareTables } from '../sharing/tables';
 import { requestMigration, type RequestTables } from '../requests/tables';
+import { shareMigration, type ShareTables } from '../sharing/tables';
 import { openDeviceDatabase, type Migration } from './deviceDatabase';
 
-/** One line for each feature that has tables. */
-// prettier-ignore
-export type AccountTables =
-  & ShareTables
-  & RequestTables
-  & PlanTables;
+export type AccountTables = PlanTables & ShareTables & RequestTables;
 
 export type AccountDatabase = Kysely<AccountTables>;
 
 /** A database's version is how many of these it has had, so new ones go last. */
-// prettier-ignore
-const migrations: Migration[] = [
-  planMigration,
-  shareMigration,
-  requestMigration,
-];
+const migrations: Migration[] = [planMigration, shareMigration, requestMigration];
 
 export function accountDatabaseName(userId: string): string {
   return `account-${userId}`;

@@ -1,5 +1,6 @@
 import { SYNC_HEARTBEAT_MS, type SyncNotice, type TicketReply } from '@pace/core/sync/protocol';
 import type { Api } from '../http/api';
+import { socketUrl } from '../http/socketUrl';
 import type { Socket } from '../platform/device';
 import type { ServerLink } from '../platform/platform';
 import { backoffMs, createTimer } from './timing';
@@ -70,7 +71,7 @@ export function createNoticeStream(link: ServerLink, api: Api, events: StreamEve
     try {
       const { ticket } = await api.request<TicketReply>({ method: 'POST', path: '/sync/tickets' });
       if (attempt !== mine) return;
-      mine.socket = link.openSocket(`${link.serverUrl.replace(/^http/, 'ws')}/sync/stream`, {
+      mine.socket = link.openSocket(socketUrl(link.serverUrl, '/sync/stream'), {
         onOpen: () => attempt === mine && mine.socket?.send(ticket),
         onMessage: (text) => attempt === mine && onMessage(text),
         onClose: () => attempt === mine && rest(),

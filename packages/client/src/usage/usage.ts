@@ -1,9 +1,10 @@
+import { toInstant } from '@pace/core/time/instant';
 import { MAX_USAGE_BATCH, type UsageEvent, type UsageEventName } from '@pace/core/usage/events';
 import { Mutex } from 'async-mutex';
-import type { createStore } from 'jotai/vanilla';
-import { v4 as newId } from 'uuid';
+import { newId } from '../ids';
 import type { Platform } from '../platform/platform';
 import type { SessionStore } from '../session/types';
+import type { Store } from '../store';
 import type { BackgroundTask } from '../sync/backgroundTask';
 
 export interface Usage {
@@ -15,7 +16,7 @@ export interface Usage {
 
 export function createUsage(
   { quickStore, clock }: Pick<Platform, 'quickStore' | 'clock'>,
-  store: ReturnType<typeof createStore>,
+  store: Store,
   { sessionAtom, apiFor }: Pick<SessionStore, 'sessionAtom' | 'apiFor'>,
 ): Usage {
   const turns = new Mutex();
@@ -53,7 +54,7 @@ export function createUsage(
     track(name) {
       const userId = consentingUserId();
       if (!userId) return;
-      const occurred_on = new Date(clock.nowMs()).toISOString().slice(0, 10);
+      const occurred_on = toInstant(clock.nowMs()).slice(0, 10);
       const add = (queue: UsageEvent[]) =>
         [...queue, { id: newId(), name, occurred_on }].slice(-MAX_USAGE_BATCH);
       // A count that cannot be stored is not worth troubling the runner with.

@@ -1,0 +1,3 @@
+export function socketUrl(serverUrl: string, path: string): string {
+  return serverUrl.replace(/^http/, 'ws') + path;
+}
