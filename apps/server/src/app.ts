@@ -2,18 +2,17 @@ import type { FastifyInstance } from 'fastify';
 import { accountsFeature } from './account/feature';
 import { catalogRoutes } from './catalog/routes';
 import type { ServerContext } from './context';
-import { requestRoutes } from './requests/routes';
 import { healthRoutes } from './http/healthRoutes';
+import { requestRoutes } from './requests/routes';
 import { shareRoutes } from './shares/routes';
+import { syncRoutes } from './sync/routes';
+import { syncStreamRoutes } from './sync/streamRoutes';
 import { usageRoutes } from './usage/usageRoutes';
 import { appLinkRoutes } from './website/appLinkRoutes';
 import { monitoringRoutes } from './website/monitoringRoutes';
-import { syncRoutes } from './sync/routes';
-import { syncStreamRoutes } from './sync/streamRoutes';
 
 type Feature = (app: FastifyInstance, context: ServerContext) => void | Promise<void>;
 
-// prettier-ignore
 const features: Feature[] = [
   healthRoutes,
   catalogRoutes,

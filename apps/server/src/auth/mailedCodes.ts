@@ -1,6 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import { CODE_LENGTH, CODE_LIFE_MIN, MAX_CODE_TRIES } from '@pace/core/account/limits';
+import { MS_PER_MIN } from '@pace/core/time/instant';
 import type { CodePurpose } from '../account/tables';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/errors';
@@ -21,7 +22,7 @@ const MAIL_RETRIES = { retryLimit: 240, retryDelaySec: 15 };
 const UNSENT_LIFE_MIN = 120;
 
 function minutesFromNow({ clock }: ServerContext, minutes: number): Date {
-  return new Date(clock.now().getTime() + minutes * 60_000);
+  return new Date(clock.now().getTime() + minutes * MS_PER_MIN);
 }
 
 /** The code is drawn only now, so no job holds it and its ten minutes start when it is sent. */

@@ -1,12 +1,12 @@
 import type { Tokens } from '@pace/core/account/types';
+import { MS_PER_DAY, MS_PER_MIN } from '@pace/core/time/instant';
 import type { User } from '../context';
 import type { Database } from '../database/database';
 import { createSecret, digest } from '../secrets';
 
-const HOUR_MS = 3_600_000;
-export const ACCESS_TOKEN_LIFE_MS = HOUR_MS;
+export const ACCESS_TOKEN_LIFE_MS = 60 * MS_PER_MIN;
 /** Counted from the last use. A plan made in winter is often next opened on race day. */
-export const SESSION_LIFE_MS = 365 * 24 * HOUR_MS;
+export const SESSION_LIFE_MS = 365 * MS_PER_DAY;
 /** A device keeps only the last pair that it was sent, so older unused ones can go. */
 const MAX_UNUSED_SUCCESSORS = 20;
 

@@ -2,8 +2,8 @@ import { Migrator, type Migration } from 'kysely';
 import { accountsMigration } from '../account/migration';
 import { catalogMigration } from '../catalog/migration';
 import { requestsMigration } from '../requests/migration';
-import { plansMigration } from '../sync/migration';
 import { sharesMigration } from '../shares/migration';
+import { plansMigration } from '../sync/migration';
 import type { Database } from './database';
 
 /** They run in the order of their names. Once released, a migration never changes. */

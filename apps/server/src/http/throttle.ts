@@ -1,3 +1,4 @@
+import { MS_PER_MIN } from '@pace/core/time/instant';
 import type pg from 'pg';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import type { Database } from '../database/database';
@@ -25,7 +26,7 @@ function keyOf(subject: string): string {
 }
 
 export function tooManyTries(waitMs: number): ApiError {
-  const waitMin = Math.ceil(waitMs / 60_000);
+  const waitMin = Math.ceil(waitMs / MS_PER_MIN);
   const wait = waitMin > 1 ? `${waitMin} minutes` : 'a minute';
   const message = `Too many tries. Try again in ${wait}.`;
   return new ApiError(429, 'throttled', message, Math.ceil(waitMs / 1000));

@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '@pace/core/time/instant';
 import { Unzip, UnzipInflate } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import { InputError } from './inputError';
@@ -11,7 +12,7 @@ const CHUNK_BYTES = 16_384;
 /** Day 0 of Excel's two date systems. A duration is stored as a date just after it. */
 const EPOCHS_MS = [Date.UTC(1899, 11, 30), Date.UTC(1904, 0, 1)];
 const FILLED_CELL = /\sr=["']([A-Z]+)(\d+)["'][^/>]{0,100}>/g;
-const LONGEST_DURATION_MS = 365 * 86_400_000;
+const LONGEST_DURATION_MS = 365 * MS_PER_DAY;
 
 /** The parser fills the whole grid up to the furthest cell, however few cells there are. */
 function createGridGuard(): (xml: Uint8Array) => void {

@@ -1,7 +1,7 @@
+import { plannedFinishMin } from '../plan/splits';
 import type { Plan, Units } from '../plan/types';
 import { foldText } from '../text/fold';
 import { formatElapsed } from '../time/format';
-import { plannedFinishMin } from '../plan/splits';
 import type { PdfLayout } from './types';
 
 const ENDINGS = { csv: '.csv', plan: '.pdf', crew: '-crew-sheet.pdf', card: '-pace-card.pdf' };
@@ -15,7 +15,6 @@ export function exportFileName(plan: Plan, units: Units, format: PdfLayout | 'cs
     goal,
     units === 'mi' ? 'miles' : 'km',
   ];
-  return `${foldText(words.join(' '))
-    .match(/[a-z0-9]+/g)
-    ?.join('-')}${ENDINGS[format]}`;
+  const plainWords = foldText(words.join(' ')).match(/[a-z0-9]+/g) ?? [];
+  return plainWords.join('-') + ENDINGS[format];
 }

@@ -1,4 +1,5 @@
 import { number } from 'yup';
+import { PLAN_LIMITS } from '../plan/limits';
 import { formatPlanClock } from '../plan/table';
 import type { RecordKind } from '../plan/types';
 import { addMinutes, MIN_PER_DAY, toEpochMs, toInstant } from '../time/instant';
@@ -7,7 +8,6 @@ import { accept, refuse, type Parsed } from '../time/parsed';
 import type { Instant, RaceZone } from '../time/types';
 import { instantsWithin } from '../time/zone';
 import { isReached, type RaceProgress, type RaceRow } from './progress';
-import { LAST_WAVE_MIN } from './start';
 
 /** No leg lasts longer, and it keeps the list of days short when a result is corrected later. */
 const DAYS_OFFERED_MIN = 4 * MIN_PER_DAY;
@@ -88,7 +88,13 @@ export function gunSpan(progress: RaceProgress): TimeSpan {
   const { startAt, zone } = progress;
   const start = formatPlanClock(startAt, progress);
   const rule = `The gun goes at your start (${start}), or up to two hours before it.`;
-  return { from: addMinutes(startAt, -LAST_WAVE_MIN), to: startAt, likelyBy: startAt, zone, rule };
+  return {
+    from: addMinutes(startAt, -PLAN_LIMITS.waveDelayMin),
+    to: startAt,
+    likelyBy: startAt,
+    zone,
+    rule,
+  };
 }
 
 interface Neighbour {

@@ -1,10 +1,8 @@
+import { PLAN_LIMITS } from '../plan/limits';
 import { scheduledGunAt } from '../plan/schedule';
 import type { Plan } from '../plan/types';
 import { MS_PER_MIN, toEpochMs } from '../time/instant';
 import type { Instant } from '../time/types';
-
-/** A start later than this after the gun is a delay or a try-out, not a wave. */
-export const LAST_WAVE_MIN = 120;
 
 export interface StartTimes {
   started_at: Instant;
@@ -27,5 +25,5 @@ export function movesGun(plan: Plan, startedAt: Instant): boolean {
 
 function isWaveOf(gunAt: Instant, startedAt: Instant): boolean {
   const delayMs = toEpochMs(startedAt) - toEpochMs(gunAt);
-  return delayMs >= 0 && delayMs <= LAST_WAVE_MIN * MS_PER_MIN;
+  return delayMs >= 0 && delayMs <= PLAN_LIMITS.waveDelayMin * MS_PER_MIN;
 }

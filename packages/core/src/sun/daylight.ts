@@ -1,5 +1,5 @@
 import { getPosition, getTimes } from 'suncalc';
-import { MIN_PER_DAY, MS_PER_MIN, toEpochMs, toInstant } from '../time/instant';
+import { MS_PER_DAY, MS_PER_MIN, toEpochMs, toInstant } from '../time/instant';
 import type { Instant } from '../time/types';
 
 export interface Place {
@@ -17,8 +17,6 @@ export interface Daylight {
   /** In order, on whole minutes. There are none under the midnight sun or in the polar night. */
   events: SunEvent[];
 }
-
-const MS_PER_DAY = MIN_PER_DAY * MS_PER_MIN;
 
 /** When the sun rises and sets over a level horizon, after `from` and up to `to`. */
 export function daylightBetween({ lat, lon }: Place, from: Instant, to: Instant): Daylight {

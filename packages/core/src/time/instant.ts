@@ -7,6 +7,7 @@ import type { Instant } from './types';
 
 export const MS_PER_MIN = 60_000;
 export const MIN_PER_DAY = 1440;
+export const MS_PER_DAY = MIN_PER_DAY * MS_PER_MIN;
 
 export function toInstant(epochMs: number): Instant {
   return new Date(epochMs).toISOString();
