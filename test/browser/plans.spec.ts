@@ -40,6 +40,9 @@ test('My Plans leads with the live race, and deletes any other plan after asking
   await tap('plans.filter.results');
   await expect(find('plans.row.time')).toHaveText(['DNF']);
   await tap('plans.row');
+  await expect(find('result.time')).toContainText('DNF');
+  await tap('result.menu');
+  await tap('result.menu.plan');
   await expect(find('plan.edit')).toBeDisabled();
   await expect(find('plan.openResult')).toBeVisible();
 });
@@ -147,7 +150,7 @@ test('stations take notes, marks and stops, and no arrival moves', async ({ runn
   const { page, find, tap, type } = runner;
   await page.setViewportSize(DESKTOP);
   await page.goto(`/plan/${(await savePlan(user)).id}`);
-  await expect(find('plan.sunset')).toHaveText(/Sunset Sat 20:\d\d · .+ last station before dark/);
+  await expect(find('plan.sunset')).toHaveText(/Sunset Sat\s20:\d\d · .+ last station before dark/);
   await tap('plan.row.4.open');
   await type('station.stop', '10');
   await type('station.note', 'Ice bandana');
@@ -159,7 +162,7 @@ test('stations take notes, marks and stops, and no arrival moves', async ({ runn
 
   await expect(find('plan.row.4')).toContainText(`Leave by ${leaveBy}`);
   await expect(find('plan.row.4')).toContainText('Ice bandana');
-  await expect(find('plan.row.5')).toContainText(/Crew.*1 h 15 min drive/);
+  await expect(find('plan.row.5')).toContainText(/Crew.*1\sh\s15\smin drive/);
   await expect(find('plan.finish')).toHaveText('28:00');
 });
 

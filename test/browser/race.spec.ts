@@ -69,3 +69,52 @@ test('a DNF can be reopened, and a live race returned to draft', async ({ runner
   await runner.tap('confirm.yes');
   await expect(page).toHaveURL(`/plan/${plan.id}`);
 });
+
+test('on the smallest phone Arrived stays in reach, and a bounce on Left undoes nothing', async ({
+  runner,
+  user,
+  page,
+}) => {
+  const plan = await runRace(user, await savePlan(user), { stationCount: 3, minutesSinceLast: 5 });
+  await page.setViewportSize({ width: 320, height: 460 });
+  await page.goto(`/plan/${plan.id}/live`);
+  await runner.waitFor('live.showFinishRecord');
+  await runner.setConnected(false);
+  await runner.tap('live.arrived');
+  await runner.waitFor('hint.keep');
+  await expect(runner.find('live.arrived')).toBeInViewport({ ratio: 1 });
+  await runner.tap('hint.keep');
+
+  const place = await runner.find('live.left').boundingBox();
+  await runner.tap('live.left');
+  await expect(runner.find('live.left')).toBeDisabled();
+  expect(await runner.find('live.left').boundingBox()).toEqual(place);
+  expect(await runner.find('live.enterTime').boundingBox()).toMatchObject({ y: place!.y });
+  await expect(runner.find('live.delta')).toHaveText(/^1\u00a0h\u00a0\d+\u00a0min ahead$/);
+});
+
+test('the finish record and a new finish time are each close at hand', async ({
+  runner,
+  user,
+  page,
+}) => {
+  const plan = await runRace(user, await savePlan(user), { stationCount: 4 });
+  await page.goto(`/plan/${plan.id}/live`);
+  await runner.waitFor('live.showFinishRecord');
+  await expect(runner.find('live.finishRecord')).toHaveCount(0);
+  await runner.tap('live.showFinishRecord');
+  await expect(runner.find('live.finishRecord')).toContainText('finished');
+
+  await runner.tap('live.enterTime');
+  await expect(runner.find('moment.time')).toBeFocused();
+  await page.keyboard.type('1245');
+  await expect(runner.find('moment.time')).toHaveValue('1245');
+  await runner.tap('dialog.close');
+
+  await runner.tap('live.menu');
+  await runner.tap('live.menu.rescale');
+  await runner.type('rescale.target', '2930');
+  await runner.tap('rescale.apply');
+  await runner.tap('edit.save');
+  await expect(runner.find('race.row.21.planned.detail')).toHaveText('29:30');
+});

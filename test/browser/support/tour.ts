@@ -24,19 +24,19 @@ export const RUNNER_TOUR: Stop[] = [
   { screen: 'MyPlans', taps: [BACK, 'sections.MyPlans'], shows: 'plans.row' },
   { screen: 'LiveRace', taps: ['plans.openLive'], shows: 'live.arrived' },
   { screen: 'Share', taps: ['live.share'], shows: 'share.code' },
-  { screen: 'PlanDetail', taps: [BACK, BACK, 'plans.row'], shows: 'plan.row.1' },
+  { screen: 'PlanDetail', taps: [BACK, BACK, 'plans.row'], shows: 'plan.finish' },
   { screen: 'Station', taps: ['plan.row.4.open'], shows: 'station.arrival' },
   { screen: 'EditSplits', taps: [BACK, 'plan.edit'], shows: 'edit.finish' },
   { screen: 'Compare', taps: [BACK, 'plan.more', 'plan.compare'], shows: 'compare.B.finish' },
   { screen: 'Export', taps: [BACK, 'plan.export'], shows: 'export.submit' },
   {
     screen: 'ResultReview',
-    taps: [BACK, BACK, 'plans.filter.results', 'plans.row', 'plan.openResult'],
+    taps: [BACK, BACK, 'plans.filter.results', 'plans.row'],
     shows: 'result.time',
   },
   {
     screen: 'ChooseRace',
-    taps: [BACK, BACK, 'plans.filter.plans', 'plans.build'],
+    taps: [BACK, 'plans.filter.plans', 'plans.build'],
     shows: 'races.race',
   },
   { screen: 'BuildPlan', taps: ['races.course.berlin-100-meilen-cw'], shows: 'build.chart' },
@@ -53,6 +53,7 @@ export function addressedStops(crewSecret: string) {
     { screen: 'SignUp', path: '/sign-up', shows: 'signUp.submit' },
     { screen: 'EnterCode', path: `/sign-in/code?${email}`, shows: 'code.submit' },
     { screen: 'ResetPassword', path: `/reset-password?${email}`, shows: 'reset' },
+    { screen: 'NotFound', path: '/follow', shows: 'notFound' },
   ];
 }
 

@@ -3,8 +3,8 @@ import type { Units } from '@pace/core/plan/types';
 import { distanceFigure, formatDistance, formatHeight, heightUnit } from '@pace/core/units/units';
 import { Fragment, memo, type ReactElement } from 'react';
 import { Circle, Line, Path, Rect } from 'react-native-svg';
-import { ChartFrame, ChartLabel } from '../components/ChartFrame';
 import { useColors } from '../theme/theme';
+import { ChartFrame, ChartLabel } from './ChartFrame';
 import {
   knownHeights,
   layOutProfile,

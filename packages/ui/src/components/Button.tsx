@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { Children, createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, Pressable, useWindowDimensions } from 'react-native';
 import { makeStyles, useColors } from '../theme/theme';
-import { radius, size, space, type Tone } from '../theme/tokens';
+import { LARGE_TEXT_SCALE, radius, size, space, type Tone } from '../theme/tokens';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
+import { Row } from './Layout';
 import { Text } from './Text';
 
 type ButtonKind = 'primary' | 'secondary' | 'quiet' | 'danger';
@@ -27,6 +28,23 @@ const toneOfKind: Record<ButtonKind, Tone> = {
   danger: 'danger',
 };
 
+/** Below this width for each, a bar's buttons take smaller type and equal shares. */
+const ROOMY_BUTTON_WIDTH = 124;
+const IsCrowded = createContext(false);
+
+/** Buttons that keep to one row, where height is scarce. Large system text wraps them after all. */
+export function ButtonBar({ children }: { children: ReactNode }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const widthEach = width / Children.toArray(children).length;
+  return (
+    <IsCrowded value={widthEach < ROOMY_BUTTON_WIDTH && fontScale < LARGE_TEXT_SCALE}>
+      <Row wrap align="stretch">
+        {children}
+      </Row>
+    </IsCrowded>
+  );
+}
+
 export function Button({
   label,
   onPress,
@@ -39,6 +57,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const isCrowded = useContext(IsCrowded);
   const tone = toneOfKind[kind];
   return (
     <Pressable
@@ -51,6 +70,7 @@ export function Button({
         styles.button,
         kind === 'primary' ? styles.filled : kind !== 'quiet' && styles.outlined,
         grow && styles.grow,
+        isCrowded && styles.crowded,
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
@@ -60,7 +80,7 @@ export function Button({
       ) : (
         icon && <Icon name={icon} tone={tone} size={18} />
       )}
-      <Text variant="strong" tone={tone} align="center">
+      <Text variant={isCrowded ? 'label' : 'strong'} tone={tone} align="center">
         {label}
       </Text>
     </Pressable>
@@ -115,6 +135,7 @@ const useStyles = makeStyles((colors) => ({
   filled: { backgroundColor: colors.accent, paddingHorizontal: space.lg },
   outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.outline },
   grow: { flexGrow: 1 },
+  crowded: { flexBasis: 0, paddingHorizontal: 3 },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.45 },
   iconButton: {

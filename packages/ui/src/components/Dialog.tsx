@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '../hooks/useAction';
 import { useIsWide } from '../hooks/useIsWide';
+import { useAppNavigation } from '../navigation/routes';
 import { makeStyles } from '../theme/theme';
 import { radius, size, space } from '../theme/tokens';
 import { Button, IconButton } from './Button';
@@ -28,6 +29,9 @@ export function Dialog({ title, onClose, flush, children, testID }: DialogProps)
   const styles = useStyles();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
+  const navigation = useAppNavigation();
+  // Whatever opens another screen closes it: a row of its own, a link, or the browser's Forward.
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
   return (
     <Overlay label={title} onDismiss={onClose}>
       <KeyboardAvoidingView

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { useIsWide } from '../hooks/useIsWide';
 import { space, type Space } from '../theme/tokens';
@@ -51,6 +51,19 @@ export function Columns({ first, second, firstShare = 0.4 }: ColumnsProps): Reac
         {second}
       </Stack>
     </Stack>
+  );
+}
+
+/** Cards of equal height, three to a row on a wide screen. */
+export function Grid({ gap, children }: { gap: Space; children: ReactNode }): ReactElement {
+  const padding = space[gap] / 2;
+  const width = useIsWide() ? '33.33%' : '100%';
+  return (
+    <View style={[styles.row, styles.wrap, { margin: -padding }]}>
+      {Children.map(children, (child) => (
+        <View style={{ width, padding }}>{child}</View>
+      ))}
+    </View>
   );
 }
 

@@ -69,12 +69,13 @@ export function Screen({
             <Heading
               level={1}
               variant={section || isWide ? 'title' : 'heading'}
+              numberOfLines={3}
               testID="screen.title"
             >
               {title}
             </Heading>
             {subtitle !== undefined && (
-              <Text variant="small" tone="quiet" testID="screen.subtitle">
+              <Text variant="small" tone="quiet" numberOfLines={1} testID="screen.subtitle">
                 {subtitle}
               </Text>
             )}
@@ -82,13 +83,20 @@ export function Screen({
           {actions}
         </Row>
         {banner ? (
-          <Stack gap="xs" style={[page, styles.banner]}>
+          // It gives way on a small phone, so that it never pushes the footer off the screen.
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.bannerFrame}
+            contentContainerStyle={[page, styles.banner]}
+          >
             {banner}
-          </Stack>
+          </ScrollView>
         ) : null}
         {scroll ? (
           <ScrollView
             tabIndex={0}
+            style={styles.fill}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               page,
@@ -124,7 +132,8 @@ const useStyles = makeStyles((colors) => ({
   narrow: { maxWidth: size.narrowPage },
   header: { minHeight: size.target + space.lg, paddingVertical: space.sm },
   wideHeader: { paddingVertical: space.lg, gap: space.sm },
-  banner: { paddingBottom: space.xs },
+  bannerFrame: { flexGrow: 0 },
+  banner: { gap: space.xs, paddingBottom: space.xs },
   back: { marginLeft: -space.md },
   content: { gap: space.lg, paddingTop: space.xs },
   footer: {

@@ -45,5 +45,5 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  chosen: { backgroundColor: colors.surface, borderColor: colors.outline },
+  chosen: { backgroundColor: colors.raised, borderColor: colors.outline },
 }));

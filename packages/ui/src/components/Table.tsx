@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View, type ViewStyle } from 'react-native';
+import { Pressable, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { makeStyles, useColors } from '../theme/theme';
 import { size, space, washOf, type WashTone } from '../theme/tokens';
 import { Text } from './Text';
 
 export interface TableColumn {
   title: string;
+  /** Names the second line of the column's cells. */
+  subtitle?: string;
   /** The column's share of the width, against the other columns'. */
   flex: number;
   align?: 'left' | 'right';
@@ -26,14 +28,20 @@ interface TableProps {
 /** Belongs in a flush `Card`. Cells wrap, so nothing is cut and nothing scrolls sideways. */
 export function Table({ label, columns, children, testID }: TableProps): ReactElement {
   const styles = useStyles();
+  const isSmall = useWindowDimensions().width < size.roomyFrom;
   return (
-    <View role="table" aria-label={label} testID={testID}>
+    <View role="table" aria-label={label} style={isSmall && styles.widened} testID={testID}>
       <View role="row" style={[styles.cells, styles.padded]}>
         {columns.map((column) => (
           <View key={column.title} role="columnheader" style={cellLayout(column)}>
             <Text variant="label" tone="quiet" align={column.align}>
               {column.title}
             </Text>
+            {column.subtitle !== undefined && (
+              <Text variant="small" tone="quiet" align={column.align}>
+                {column.subtitle}
+              </Text>
+            )}
           </View>
         ))}
       </View>
@@ -100,6 +108,7 @@ export function TableRow({
 }
 
 const useStyles = makeStyles((colors) => ({
+  widened: { marginHorizontal: -space.xs },
   row: { borderTopWidth: 1, borderTopColor: colors.rule },
   cells: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   padded: { paddingHorizontal: space.lg, paddingVertical: space.sm },

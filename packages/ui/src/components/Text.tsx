@@ -1,7 +1,13 @@
-import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import {
+  PixelRatio,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 import { useColors } from '../theme/theme';
-import { typeScale, type TextVariant, type Tone } from '../theme/tokens';
+import { LARGE_TEXT_SCALE, typeScale, type TextVariant, type Tone } from '../theme/tokens';
+import { keepTimesWhole } from './keepTimesWhole';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -12,11 +18,18 @@ export interface TextProps extends NativeTextProps {
 /** Type that is large already grows less, so that a time still fits on one line. */
 const maxGrowth: Partial<Record<TextVariant, number>> = { hero: 1.15, title: 1.3, figure: 1.5 };
 
+function typeset(children: ReactNode): ReactNode {
+  if (Array.isArray(children)) return Children.map(children, typeset);
+  const fits = typeof children === 'string' && PixelRatio.getFontScale() < LARGE_TEXT_SCALE;
+  return fits ? keepTimesWhole(children) : children;
+}
+
 export function Text({
   variant = 'body',
   tone = 'text',
   align,
   style,
+  children,
   ...rest
 }: TextProps): ReactElement {
   const color = useColors()[tone];
@@ -25,7 +38,9 @@ export function Text({
       maxFontSizeMultiplier={maxGrowth[variant] ?? 2}
       {...rest}
       style={[styles.base, styles[variant], { color, textAlign: align }, style]}
-    />
+    >
+      {typeset(children)}
+    </NativeText>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { makeStyles, useColors } from '../theme/theme';
 import { fonts, radius, size, space, typeScale } from '../theme/tokens';
 import { Icon } from './Icon';
@@ -22,6 +22,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
+const IS_WEB = Platform.OS === 'web';
+
 export function TextField({
   label,
   hideLabel,
@@ -30,6 +32,7 @@ export function TextField({
   icon,
   trailing,
   large,
+  selectTextOnFocus,
   onFocus,
   onBlur,
   ...input
@@ -59,7 +62,11 @@ export function TextField({
           placeholderTextColor={colors.quiet}
           maxFontSizeMultiplier={1.6}
           {...input}
+          // react-native-web selects on a timer, which can swallow the first digit of a fast typist.
+          selectTextOnFocus={selectTextOnFocus && !IS_WEB}
           onFocus={(event) => {
+            if (selectTextOnFocus && IS_WEB)
+              (event.target as unknown as { select(): void }).select();
             setHasFocus(true);
             onFocus?.(event);
           }}

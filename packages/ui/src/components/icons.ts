@@ -24,7 +24,6 @@ import Link from 'lucide-react-native/icons/link';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
-import Minus from 'lucide-react-native/icons/minus';
 import Moon from 'lucide-react-native/icons/moon';
 import Mountain from 'lucide-react-native/icons/mountain';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
@@ -77,7 +76,7 @@ export const icons = {
   live: Radio,
   lock: Lock,
   mail: Mail,
-  minus: Minus,
+
   more: Ellipsis,
   mountain: Mountain,
   night: Moon,

@@ -2,17 +2,13 @@ import { formatDuration } from '@pace/core/time/format';
 import { parseClockTime } from '@pace/core/time/parseClockTime';
 import { parseDuration, parseTarget } from '@pace/core/time/parseDuration';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from '../components/Text';
 import { space } from '../theme/tokens';
 import { ParsedField, type FieldProps } from './ParsedField';
 
 /** Any time can be typed as up to four digits, so a phone needs only its number pad. */
-export const numberPad = {
-  inputMode: 'numeric',
-  // react-native-web selects on a timer, which can swallow the first digit of a fast typist.
-  selectTextOnFocus: Platform.OS !== 'web',
-} as const;
+export const numberPad = { inputMode: 'numeric', selectTextOnFocus: true } as const;
 
 function hasFourDigits(text: string): boolean {
   return text.replace(/\D/g, '').length === 4;

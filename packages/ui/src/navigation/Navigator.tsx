@@ -2,37 +2,26 @@ import {
   DefaultTheme,
   NavigationContainer,
   useNavigationContainerRef,
-  type LinkingOptions,
+  type NavigationAction,
+  type NavigationState,
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState, type ReactElement } from 'react';
-import { Linking } from 'react-native';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useClient } from '../hooks/useClient';
 import { useColors } from '../theme/theme';
 import { darkPalette, type Palette } from '../theme/tokens';
+import { isOpen, linkingFor } from './linking';
 import { LiveRaceWatcher } from './LiveRaceWatcher';
 import type { Routes } from './routes';
 import { ScreenGuard } from './ScreenGuard';
 import { ScreenPreloader } from './ScreenPreloader';
-import { accountScreens, publicScreens } from './screens';
+import { allScreens, publicScreens } from './screens';
 import { isSection } from './SectionBars';
 
 const APP_NAME = 'Pace Planner';
-const APP_SCHEME = 'paceplanner://';
 
 const Stack = createNativeStackNavigator<Routes>();
-const allScreens = [...accountScreens, ...publicScreens];
-
-function linkingFor(serverUrl: string): LinkingOptions<Routes> {
-  const screens = Object.fromEntries(allScreens.map(({ name, path }) => [name, path]));
-  return {
-    prefixes: [serverUrl, APP_SCHEME],
-    config: { screens },
-    // The default gives up after 150 ms, so a slow phone would lose the link that started the app.
-    getInitialURL: () => Linking.getInitialURL(),
-  };
-}
 
 function themeOf(colors: Palette): Theme {
   const dark = colors === darkPalette;
@@ -40,12 +29,27 @@ function themeOf(colors: Palette): Theme {
 }
 
 export function Navigator({ isSignedIn }: { isSignedIn: boolean }): ReactElement {
-  const { serverUrl } = useClient().platform;
+  const { serverUrl, monitoring } = useClient().platform;
   const colors = useColors();
   const container = useNavigationContainerRef<Routes>();
   const [isReady, setIsReady] = useState(false);
-  const linking = useMemo(() => linkingFor(serverUrl), [serverUrl]);
+  const linking = useMemo(() => linkingFor(serverUrl, isSignedIn), [serverUrl, isSignedIn]);
   const theme = useMemo(() => themeOf(colors), [colors]);
+
+  const wasSignedIn = useRef(isSignedIn);
+  useEffect(() => {
+    const hasLeft = wasSignedIn.current && !isSignedIn;
+    wasSignedIn.current = isSignedIn;
+    if (hasLeft && container.isReady()) container.reset({ routes: [{ name: 'SignIn' }] });
+  }, [container, isSignedIn]);
+
+  /** The browser's history holds stacks from before a sign-in or a sign-out, which no longer fit. */
+  function openFromHistory({ type, payload }: NavigationAction): void {
+    const route = type === 'RESET' ? (payload as NavigationState).routes.at(-1) : undefined;
+    if (!route) return monitoring.report(new Error(`Unhandled ${type}`), { kind: 'crash' });
+    const { name, params } = route;
+    container.reset({ routes: [isOpen(name, isSignedIn) ? { name, params } : { name: 'SignIn' }] });
+  }
 
   function reopenRace(planId: string): void {
     // A link to another screen is the user's own choice.
@@ -60,6 +64,7 @@ export function Navigator({ isSignedIn }: { isSignedIn: boolean }): ReactElement
       documentTitle={{
         formatter: (options) => (options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME),
       }}
+      onUnhandledAction={openFromHistory}
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator

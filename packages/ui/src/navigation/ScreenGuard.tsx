@@ -2,8 +2,8 @@ import { useRoute } from '@react-navigation/native';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { AccountContext, useClient } from '../hooks/useClient';
 import { CrashBoundary } from './CrashBoundary';
+import { useHomeRoute } from './home';
 import { useAppNavigation } from './routes';
-import { useHomeRoute } from './useGoBack';
 
 /** Keeps one screen's crash to that screen, and reports it with the status of its plan. */
 export function ScreenGuard({ children }: { children: ReactNode }): ReactElement {

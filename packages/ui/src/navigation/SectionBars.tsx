@@ -7,7 +7,8 @@ import { Logo } from '../components/Logo';
 import { Text } from '../components/Text';
 import { makeStyles } from '../theme/theme';
 import { size, space } from '../theme/tokens';
-import { useHomeRoute, useOpenFromHome } from './useGoBack';
+import { useHomeRoute } from './home';
+import { useAppNavigation } from './routes';
 
 const sections = {
   MyPlans: { label: 'My Plans', icon: 'mountain' },
@@ -28,7 +29,7 @@ interface BarProps {
 
 function SectionLinks({ current, place }: BarProps & { place: 'top' | 'bottom' }): ReactElement[] {
   const styles = useStyles();
-  const open = useOpenFromHome();
+  const navigation = useAppNavigation();
   const home = useHomeRoute();
   const shown: Section[] =
     home === 'MyPlans' ? [home, 'Following', 'Settings'] : [home, 'Following'];
@@ -43,7 +44,7 @@ function SectionLinks({ current, place }: BarProps & { place: 'top' | 'bottom' }
         aria-current={isCurrent ? 'page' : undefined}
         // Phones have no aria-current.
         accessibilityState={Platform.select({ native: { selected: isCurrent } })}
-        onPress={() => isCurrent || open(name)}
+        onPress={() => isCurrent || navigation.navigate(name, undefined, { pop: true })}
         style={({ pressed }) => [
           place === 'top' ? styles.topLink : styles.bottomLink,
           pressed && styles.pressed,

@@ -9,7 +9,8 @@ type OfPlan = { planId: string };
 
 /** Every screen with its parameters. */
 export type Routes = {
-  SignIn: undefined;
+  /** `next` is the address that was asked for while signed out. */
+  SignIn: { next?: string } | undefined;
   SignUp: undefined;
   EnterCode: { email: string; code?: string };
   ResetPassword: { email?: string; code?: string } | undefined;
@@ -19,7 +20,7 @@ export type Routes = {
   BuildPlan: { slug: string };
   PlanDetail: OfPlan;
   Station: OfPlan & { stationId: string };
-  EditSplits: OfPlan;
+  EditSplits: OfPlan & { open?: 'rescale' };
   Compare: OfPlan & { with?: string };
   Export: OfPlan;
   Share: OfPlan;
@@ -31,12 +32,13 @@ export type Routes = {
   CrewDashboard: { secret: string };
   Settings: undefined;
   Privacy: undefined;
+  NotFound: undefined;
 };
 
 export type RouteName = keyof Routes;
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<Routes, Name>;
 
-/** The screen that a plan opens on. */
+/** Where a plan is at home, in each of its states. */
 export const screenOfStatus = {
   draft: 'PlanDetail',
   live: 'LiveRace',

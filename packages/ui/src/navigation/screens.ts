@@ -2,12 +2,6 @@ import { defineScreen, type ScreenDefinition } from './defineScreen';
 
 /** These exist only while someone is signed in. */
 export const accountScreens: ScreenDefinition[] = [
-  defineScreen(
-    'Share',
-    'plan/:planId/share',
-    'Share',
-    () => import('../features/share/ShareScreen'),
-  ),
   defineScreen('MyPlans', '', 'My Plans', () => import('../features/plans/MyPlansScreen')),
   defineScreen(
     'PlanDetail',
@@ -64,6 +58,12 @@ export const accountScreens: ScreenDefinition[] = [
     () => import('../features/results/ResultReviewScreen'),
   ),
   defineScreen(
+    'Share',
+    'plan/:planId/share',
+    'Share',
+    () => import('../features/share/ShareScreen'),
+  ),
+  defineScreen(
     'Settings',
     'settings',
     'Settings',
@@ -118,4 +118,7 @@ export const publicScreens: ScreenDefinition[] = [
     () => import('../features/auth/ResetPasswordScreen'),
   ),
   defineScreen('Privacy', 'privacy', 'Privacy', () => import('../features/settings/PrivacyScreen')),
+  defineScreen('NotFound', '*', 'Page not found', () => import('./NotFoundScreen')),
 ];
+
+export const allScreens = [...accountScreens, ...publicScreens];

@@ -5,6 +5,8 @@ export interface Palette {
   surface: string;
   /** Wells and pressed rows. */
   sunken: string;
+  /** The chosen option in a well. */
+  raised: string;
   slab: string;
   text: string;
   quiet: string;
@@ -29,6 +31,7 @@ export const lightPalette: Palette = {
   ground: '#F2F3F4',
   surface: '#FFFFFF',
   sunken: '#E7EAEC',
+  raised: '#FFFFFF',
   slab: '#1B2226',
   text: '#14191C',
   quiet: '#535E66',
@@ -52,6 +55,7 @@ export const darkPalette: Palette = {
   ground: '#0E1113',
   surface: '#181C1F',
   sunken: '#262D31',
+  raised: '#465158',
   slab: '#20262A',
   text: '#F1F3F4',
   quiet: '#A5AFB6',
@@ -98,6 +102,8 @@ export const radius = { small: 4, regular: 8, sheet: 16 } as const;
 export const size = {
   target: 44,
   arrived: 96,
+  /** Narrower phones get tighter layouts. */
+  roomyFrom: 350,
   wideFrom: 900,
   page: 1232,
   narrowPage: 640,
@@ -121,4 +127,7 @@ export const typeScale = {
   small: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 19 },
   label: { fontFamily: fonts.strong, fontSize: 13, lineHeight: 18, letterSpacing: 0.2 },
 } as const satisfies Record<string, TextStyle>;
+/** From this system text size up, layouts that are fitted to the usual size give way. */
+export const LARGE_TEXT_SCALE = 1.2;
+
 export type TextVariant = keyof typeof typeScale;

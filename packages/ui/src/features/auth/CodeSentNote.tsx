@@ -2,7 +2,7 @@ import { CODE_LIFE_MIN } from '@pace/core/account/limits';
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { useSession } from './useSession';
+import { useSession } from '../../hooks/useSession';
 
 /** Says whose code is asked for, and warns if using it would change the account on this device. */
 export function CodeSentNote({ lead, email }: { lead: string; email: string }): ReactElement {

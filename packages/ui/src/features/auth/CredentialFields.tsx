@@ -1,8 +1,8 @@
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { ErrorNotice } from '../../components/Notice';
+import type { Form } from '../../fields/useForm';
 import { EmailField, NewPasswordField, PasswordField } from './fields';
-import type { Form } from './useForm';
 
 interface CredentialFieldsProps {
   form: Form<'email' | 'password'>;

@@ -5,13 +5,13 @@ import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useForm, useSubmit } from '../../fields/useForm';
 import { useClient } from '../../hooks/useClient';
 import type { ScreenProps } from '../../navigation/routes';
 import { CodeSentNote } from './CodeSentNote';
 import { CodeField, EmailField } from './fields';
 import { PasswordForm } from './PasswordForm';
 import { SendAgain } from './SendAgain';
-import { useForm, useSubmit } from './useForm';
 import { useGoHomeWhen } from './useGoHomeWhen';
 
 interface CodeFormProps {

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Stack } from '../../components/Layout';
 import { ErrorNotice } from '../../components/Notice';
+import { useForm, useSubmit } from '../../fields/useForm';
 import { useClient } from '../../hooks/useClient';
 import { NewPasswordField, PasswordField } from './fields';
-import { useForm, useSubmit } from './useForm';
 
 interface PasswordFormProps {
   hasPassword: boolean;

@@ -5,12 +5,12 @@ import { Stack } from '../../components/Layout';
 import { ErrorNotice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useForm, useSubmit } from '../../fields/useForm';
 import { useClient } from '../../hooks/useClient';
 import type { ScreenProps } from '../../navigation/routes';
 import { CodeSentNote } from './CodeSentNote';
 import { CodeField, EmailField, NewPasswordField } from './fields';
 import { SendAgain } from './SendAgain';
-import { useForm, useSubmit } from './useForm';
 import { useGoHomeWhen } from './useGoHomeWhen';
 
 function AskForCode({ email, onSent }: { email: string; onSent(to: string): void }): ReactElement {

@@ -1,7 +1,7 @@
 import { area, line } from 'd3-shape';
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import Svg, { Circle, Line, Path } from 'react-native-svg';
+import type { ReactElement } from 'react';
+import { Circle, Line, Path } from 'react-native-svg';
+import { ChartFrame } from '../../charts/ChartFrame';
 import { useColors } from '../../theme/theme';
 
 type Point = [x: number, y: number];
@@ -25,7 +25,7 @@ function Drawing({ width, height }: { width: number; height: number }): ReactEle
   const ground = area().y0(height);
   const stroke = (points: Point[]) => line()(points) ?? '';
   return (
-    <Svg width={width} height={height}>
+    <>
       <Path d={ground(place(FAR_RIDGE)) ?? ''} fill={colors.sunken} opacity={0.45} />
       <Path d={ground(trail) ?? ''} fill={colors.sunken} />
       <Path d={stroke(trail)} fill="none" stroke={colors.outline} strokeWidth={2} />
@@ -57,20 +57,15 @@ function Drawing({ width, height }: { width: number; height: number }): ReactEle
       />
       <Path d={`M${runnerX} ${runnerY - FLAG_HEIGHT}l20 7-20 7z`} fill={colors.accent} />
       <Circle cx={runnerX} cy={runnerY} r={7} fill={colors.accent} />
-    </Svg>
+    </>
   );
 }
 
 /** A trail over a ridge, with its aid stations and a runner on the way. */
 export function Ridge({ height }: { height: number }): ReactElement {
-  const [width, setWidth] = useState(0);
   return (
-    <View
-      aria-hidden
-      style={{ height }}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
-      {width > 0 && <Drawing width={width} height={height} />}
-    </View>
+    <ChartFrame label={null} height={height}>
+      {(width) => <Drawing width={width} height={height} />}
+    </ChartFrame>
   );
 }

@@ -2,13 +2,13 @@ import { emailSchema, signInSchema } from '@pace/core/account/schemas';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { useForm, useSubmit } from '../../fields/useForm';
 import { useClient } from '../../hooks/useClient';
+import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/routes';
 import { useGoBack } from '../../navigation/useGoBack';
 import { CredentialFields } from './CredentialFields';
-import { useForm, useSubmit } from './useForm';
 import { useGoHomeWhen } from './useGoHomeWhen';
-import { useSession } from './useSession';
 import { WelcomeFrame } from './WelcomeFrame';
 
 export default function SignInScreen(): ReactElement {

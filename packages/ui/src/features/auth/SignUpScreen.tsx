@@ -1,12 +1,12 @@
 import { signUpSchema } from '@pace/core/account/schemas';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { useForm, useSubmit } from '../../fields/useForm';
 import { useClient } from '../../hooks/useClient';
+import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/routes';
 import { CredentialFields } from './CredentialFields';
-import { useForm, useSubmit } from './useForm';
 import { useGoHomeWhen } from './useGoHomeWhen';
-import { useSession } from './useSession';
 import { WelcomeFrame } from './WelcomeFrame';
 
 export default function SignUpScreen(): ReactElement {
@@ -16,7 +16,7 @@ export default function SignUpScreen(): ReactElement {
 
   const form = useForm({ email: '', password: '' });
   const signUp = useSubmit(form, signUpSchema, useClient().session.signUp);
-  const openSignIn = () => navigation.popTo('SignIn');
+  const openSignIn = () => navigation.popTo('SignIn', undefined, { merge: true });
 
   return (
     <WelcomeFrame

@@ -1,6 +1,5 @@
 import { findListing, INACTIVE_RACE_MESSAGE } from '@pace/core/catalog/browse';
 import type { CourseData } from '@pace/core/catalog/types';
-import { formatDistance } from '@pace/core/units/units';
 import { useAtomValue } from 'jotai';
 import { useDeferredValue, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
@@ -12,6 +11,7 @@ import { useClient } from '../../hooks/useClient';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useUnits } from '../../hooks/useUnits';
 import type { ScreenProps } from '../../navigation/routes';
+import { describeDistance } from '../../wording';
 import { CourseCard } from './CourseCard';
 import { PlanFields } from './PlanFields';
 import { SplitsPreview } from './SplitsPreview';
@@ -43,7 +43,7 @@ function Planner({ data }: { data: CourseData }): ReactElement {
   return (
     <Screen
       title={course.race_name}
-      subtitle={`${course.distance_label} (${formatDistance(course.distance_km, units)})`}
+      subtitle={describeDistance(course, units)}
       footer={!isWide && generate}
       testID="build.screen"
     >

@@ -5,7 +5,7 @@ import { formatElapsed } from '@pace/core/time/format';
 import { scaleLinear } from 'd3-scale';
 import { memo, useMemo, type ReactElement } from 'react';
 import { Circle, Line, Path, Rect } from 'react-native-svg';
-import { ChartFrame, ChartLabel } from '../../components/ChartFrame';
+import { ChartFrame, ChartLabel } from '../../charts/ChartFrame';
 import { useColors } from '../../theme/theme';
 
 interface FinishChartProps {

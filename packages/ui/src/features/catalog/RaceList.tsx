@@ -3,12 +3,12 @@ import type { CatalogIndex } from '@pace/core/catalog/types';
 import { memo, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Row } from '../../components/Layout';
+import { Grid, Row } from '../../components/Layout';
 import { EmptyState } from '../../components/States';
 import { Text } from '../../components/Text';
-import { useIsWide } from '../../hooks/useIsWide';
 import { useAppNavigation } from '../../navigation/routes';
 import { space } from '../../theme/tokens';
+import { countOf } from '../../wording';
 import { RaceCard } from './RaceCard';
 
 interface RaceListProps {
@@ -25,7 +25,6 @@ const FIRST_SCREENFUL = 6;
  */
 export const RaceList = memo(function RaceList({ index, query, distanceClass }: RaceListProps) {
   const navigation = useAppNavigation();
-  const isWide = useIsWide();
   const drawnCount = useDeferredValue(Infinity, FIRST_SCREENFUL);
   const races = useMemo(
     () => searchRaces(index, query, distanceClass),
@@ -40,7 +39,7 @@ export const RaceList = memo(function RaceList({ index, query, distanceClass }: 
     <View style={styles.frame}>
       <Row justify="space-between" style={styles.count}>
         <Text variant="label" tone="quiet" role="status" testID="races.count">
-          {races.length === 1 ? '1 race' : `${races.length} races`}
+          {countOf(races.length, 'race')}
         </Text>
         <Button
           kind="quiet"
@@ -50,7 +49,12 @@ export const RaceList = memo(function RaceList({ index, query, distanceClass }: 
           testID="races.request"
         />
       </Row>
-      <ScrollView ref={list} keyboardShouldPersistTaps="handled" testID="races.list">
+      <ScrollView
+        ref={list}
+        contentContainerStyle={styles.list}
+        keyboardShouldPersistTaps="handled"
+        testID="races.list"
+      >
         {races.length === 0 && (
           <EmptyState
             icon="search"
@@ -59,22 +63,18 @@ export const RaceList = memo(function RaceList({ index, query, distanceClass }: 
             testID="races.empty"
           />
         )}
-        <Row gap="none" align="stretch" wrap>
+        <Grid gap="lg">
           {races.slice(0, drawnCount).map((race) => (
-            <View key={race.id} style={[styles.cell, isWide && styles.third]}>
-              <RaceCard race={race} />
-            </View>
+            <RaceCard key={race.id} race={race} />
           ))}
-        </Row>
+        </Grid>
       </ScrollView>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  // The cells' padding makes the gaps between columns, and this takes it back at the edges.
-  frame: { flex: 1, marginHorizontal: -space.sm, marginTop: -space.md },
-  cell: { width: '100%', paddingHorizontal: space.sm, paddingBottom: space.lg },
-  third: { width: '33.33%' },
-  count: { paddingLeft: space.sm, paddingBottom: space.xs },
+  frame: { flex: 1, marginTop: -space.md },
+  count: { marginRight: -space.md, paddingBottom: space.xs },
+  list: { paddingBottom: space.xl },
 });

@@ -15,7 +15,7 @@ import { localDateAt } from '@pace/core/time/zone';
 import { useCallback, useMemo, useState } from 'react';
 import { useAction, type Action } from '../../hooks/useAction';
 import { useAccount, useClient } from '../../hooks/useClient';
-import { useOpenFromHome } from '../../navigation/useGoBack';
+import { useOpenFromHome } from '../../navigation/home';
 
 const MEDIAN_PERCENTILE = 50;
 

@@ -16,6 +16,7 @@ import { Text } from '../../components/Text';
 import { WithPlan } from '../../components/WithPlan';
 import { useAction } from '../../hooks/useAction';
 import { useAccount, useClient } from '../../hooks/useClient';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useUnits } from '../../hooks/useUnits';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -50,6 +51,7 @@ function Export({ plan }: { plan: Plan }): ReactElement {
   const { platform, catalog, usage } = useClient();
   const { shares } = useAccount();
   const units = useUnits();
+  const isWide = useIsWide();
   const [format, setFormat] = useState<PdfLayout | 'csv'>('plan');
   const [paper, setPaper] = useState<Paper>(units === 'mi' ? 'letter' : 'a4');
   const loadedHistory = useAtomValue(catalog.historyAtom(plan.course.slug));
@@ -69,24 +71,26 @@ function Export({ plan }: { plan: Plan }): ReactElement {
     usage.track('plan_exported');
   });
 
+  const submit = (
+    <>
+      <ErrorNotice error={handOver.error} testID="export.error" />
+      <Button
+        kind="primary"
+        icon={format === 'csv' ? 'export' : 'print'}
+        label={format === 'csv' ? 'Export CSV' : 'Export PDF'}
+        busy={handOver.busy}
+        onPress={handOver.run}
+        testID="export.submit"
+      />
+    </>
+  );
+
   return (
     <Screen
       narrow
       title="Export"
-      subtitle={plan.name}
-      footer={
-        <>
-          <ErrorNotice error={handOver.error} testID="export.error" />
-          <Button
-            kind="primary"
-            icon={format === 'csv' ? 'export' : 'print'}
-            label={format === 'csv' ? 'Export CSV' : 'Export PDF'}
-            busy={handOver.busy}
-            onPress={handOver.run}
-            testID="export.submit"
-          />
-        </>
-      }
+      subtitle={`${plan.course.race_name} · ${plan.name}`}
+      footer={!isWide && submit}
       testID="export"
     >
       <Card title="Format">
@@ -109,6 +113,7 @@ function Export({ plan }: { plan: Plan }): ReactElement {
           />
         </Card>
       )}
+      {isWide && submit}
       <Text variant="small" tone="quiet">
         The file is made on this device, in{' '}
         {units === 'mi' ? 'miles and feet' : 'kilometres and metres'}, and needs no signal.

@@ -9,7 +9,7 @@ import { space } from '../../theme/tokens';
 import { describeStaleness } from './wording';
 
 const STALE_CAUSES = {
-  offline: 'no connection to the server',
+  offline: 'no connection',
   polling: 'checking every 30 seconds',
   connecting: 'connecting',
   live: 'connecting',

@@ -5,11 +5,13 @@ import { formatDistance } from '@pace/core/units/units';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { CourseProfile } from '../../charts/CourseProfile';
 import { Card } from '../../components/Card';
-import { Columns, Row } from '../../components/Layout';
+import { Row } from '../../components/Layout';
+import { Panes } from '../../components/Panes';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useUnits } from '../../hooks/useUnits';
+import { describeDistance, describeZone } from '../../wording';
 import { ResultSlab } from '../results/ResultSlab';
 import { ConnectionLine } from './ConnectionLine';
 import { CrewFacts, Windows } from './Outlook';
@@ -43,8 +45,9 @@ export function Dashboard({
   const profile = <ProfileCard race={race} units={units} />;
   return (
     <Screen
+      scroll={!isWide}
       title={runner.view.runner_name}
-      subtitle={`${course.race_name} · ${course.distance_label}`}
+      subtitle={`${course.race_name} · ${describeDistance(course, units)}`}
       banner={
         <>
           <ConnectionLine runner={runner} now={race.now} />
@@ -54,8 +57,9 @@ export function Dashboard({
       footer={footer}
       testID="dashboard"
     >
-      <Columns
-        first={
+      <Panes
+        tableShare={1.5}
+        answer={
           <>
             {status === 'completed' ? (
               <ResultSlab progress={progress} units={units} />
@@ -68,12 +72,12 @@ export function Dashboard({
             <CrewFacts {...race} />
           </>
         }
-        second={
+        table={
           <>
             {isWide && profile}
             {table}
             <Text variant="small" tone="quiet" align="center">
-              Clock times are the race’s own ({progress.zone.name.replace(/_/g, ' ')}).
+              {describeZone(progress.zone)}
             </Text>
           </>
         }

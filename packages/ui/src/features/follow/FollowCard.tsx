@@ -15,9 +15,9 @@ import { useRowStyles } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useClient } from '../../hooks/useClient';
 import { space } from '../../theme/tokens';
-import { deltaTone } from '../race/wording';
+import { deltaTone, describePhase } from '../race/wording';
 import { useWatchedRace } from './useWatchedRace';
-import { describePhase, describeStaleness } from './wording';
+import { describeStaleness } from './wording';
 
 const ABSENCES = {
   loading: 'Loading…',

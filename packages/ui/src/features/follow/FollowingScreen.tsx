@@ -1,16 +1,15 @@
 import type { ShareLink } from '@pace/core/sharing/types';
 import { useAtomValue } from 'jotai';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Dialog } from '../../components/Dialog';
+import { Grid } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { EmptyState, LoadingState } from '../../components/States';
 import { useClient } from '../../hooks/useClient';
 import { useIsWide } from '../../hooks/useIsWide';
 import type { ScreenProps } from '../../navigation/routes';
-import { space } from '../../theme/tokens';
 import { FollowCard } from './FollowCard';
 import { FollowForm } from './FollowForm';
 import { UnfollowDialog } from './UnfollowDialog';
@@ -22,7 +21,6 @@ export default function FollowingScreen({ navigation }: ScreenProps<'Following'>
   const [leaving, setLeaving] = useState<ShareLink | null>(null);
 
   function open({ kind, token }: ShareLink): void {
-    setIsAdding(false);
     if (kind === 'crew') navigation.navigate('CrewDashboard', { secret: token });
     else navigation.navigate('Dashboard', { code: token });
   }
@@ -65,17 +63,16 @@ export default function FollowingScreen({ navigation }: ScreenProps<'Following'>
       }
       testID="following"
     >
-      <View style={styles.grid}>
+      <Grid gap="sm">
         {follows.value.map((follow) => (
-          <View key={follow.token} style={[styles.cell, isWide && styles.third]}>
-            <FollowCard
-              follow={follow}
-              onOpen={() => open(follow)}
-              onRemove={() => setLeaving(follow)}
-            />
-          </View>
+          <FollowCard
+            key={follow.token}
+            follow={follow}
+            onOpen={() => open(follow)}
+            onRemove={() => setLeaving(follow)}
+          />
         ))}
-      </View>
+      </Grid>
       {isAdding && (
         <Dialog title="Follow a runner" onClose={() => setIsAdding(false)}>
           <FollowForm onFollowed={open} />
@@ -85,11 +82,3 @@ export default function FollowingScreen({ navigation }: ScreenProps<'Following'>
     </Screen>
   );
 }
-
-const HALF_GAP = space.sm / 2;
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP },
-  cell: { width: '100%', padding: HALF_GAP },
-  third: { width: '33.33%' },
-});

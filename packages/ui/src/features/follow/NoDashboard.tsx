@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { EmptyState, NotReady } from '../../components/States';
-import { useOpenFromHome } from '../../navigation/useGoBack';
+import { useOpenFromHome } from '../../navigation/home';
 
 interface NoDashboardProps {
   loadable: Exclude<Loadable<unknown>, { state: 'ready' }>;

@@ -19,9 +19,8 @@ import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Layout';
 import { Stat } from '../../components/Stat';
 import { Text } from '../../components/Text';
-import { deltaTone } from '../race/wording';
+import { deltaTone, describePhase } from '../race/wording';
 import type { WatchedRace } from './useWatchedRace';
-import { describePhase } from './wording';
 
 const ROOM_FOR_LARGE_WINDOW = 375;
 
@@ -87,7 +86,7 @@ function LastSeen({ race: { progress, now }, units }: RunnerSlabProps): ReactEle
     <Stack gap="none">
       <Stat
         variant="title"
-        label={`Last seen · ${formatDistance(station.cum_km, units)}`}
+        label={`Last seen · at ${formatDistance(station.cum_km, units)}`}
         value={station.name}
         testID="dashboard.last"
       />
@@ -109,7 +108,7 @@ function NextArrival({
   return (
     <Stack gap="none">
       <Stat
-        label={`Next · ${formatDistance(station.cum_km, units)}`}
+        label={`Next · at ${formatDistance(station.cum_km, units)}`}
         value={station.name}
         testID="dashboard.next"
       />

@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { ConfirmDialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
 import { useClient } from '../../hooks/useClient';
-import { countOf } from '../sync/wording';
+import { countOf } from '../../wording';
 
 export function UnfollowDialog({
   link,

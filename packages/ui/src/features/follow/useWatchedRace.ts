@@ -5,7 +5,7 @@ import { raceProgress, type RaceProgress } from '@pace/core/race/progress';
 import { toInstant } from '@pace/core/time/instant';
 import type { Instant } from '@pace/core/time/types';
 import { useMemo } from 'react';
-import { useNowMs } from '../../hooks/useNow';
+import { useNowMs } from '../../hooks/useNowMs';
 
 const CLOCK_STEP_MS = 10_000;
 

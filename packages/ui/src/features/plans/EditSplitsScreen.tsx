@@ -3,6 +3,7 @@ import type { Plan, PlanContent } from '@pace/core/plan/types';
 import { raceProgress } from '@pace/core/race/progress';
 import { useCallback, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { Panes } from '../../components/Panes';
 import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/States';
 import { WithPlan } from '../../components/WithPlan';
@@ -14,7 +15,6 @@ import { RescaleDialog } from './edit/RescaleDialog';
 import { SaveBar } from './edit/SaveBar';
 import { SegmentsTable } from './edit/SegmentsTable';
 import { useDraft } from './edit/useDraft';
-import { Panes } from './Panes';
 import { useEditPlan } from './useEditPlan';
 
 const TITLE = 'Edit splits';
@@ -44,19 +44,19 @@ export default function EditSplitsScreen({ route }: ScreenProps<'EditSplits'>): 
             />
           </Screen>
         ) : (
-          <EditSplits key={plan.id} plan={plan} />
+          <EditSplits key={plan.id} plan={plan} opensRescale={route.params.open === 'rescale'} />
         )
       }
     </WithPlan>
   );
 }
 
-function EditSplits({ plan }: { plan: Plan }): ReactElement {
+function EditSplits({ plan, opensRescale }: { plan: Plan; opensRescale: boolean }): ReactElement {
   const { usage } = useClient();
   const isWide = useIsWide();
   const { base, form, update } = useDraft(plan, formOf);
   const editPlan = useEditPlan(base);
-  const [isRescaling, setIsRescaling] = useState(false);
+  const [isRescaling, setIsRescaling] = useState(opensRescale);
   const typeSegment = useCallback(
     (index: number, text: string) =>
       update(({ content, texts }) => ({ content, texts: new Map(texts).set(index, text) })),

@@ -1,6 +1,6 @@
 import type { PlanStatus } from '@pace/core/plan/types';
 import { useAtomValue } from 'jotai';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
@@ -19,7 +19,8 @@ const FILTERS = [
 
 export default function MyPlansScreen({ navigation, route }: ScreenProps<'MyPlans'>): ReactElement {
   const isWide = useIsWide();
-  const summaries = useAtomValue(useAccount().plans.summariesAtom);
+  // When the app opens on a live race, that screen goes ahead of this list.
+  const summaries = useDeferredValue(useAtomValue(useAccount().plans.summariesAtom));
   const filter = route.params?.show === 'results' ? 'results' : 'plans';
   const withStatus = (status: PlanStatus) =>
     summaries.state === 'ready' ? summaries.value.filter((plan) => plan.status === status) : [];

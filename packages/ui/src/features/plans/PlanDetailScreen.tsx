@@ -7,17 +7,18 @@ import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { Panes } from '../../components/Panes';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { WithPlan } from '../../components/WithPlan';
 import { useIsWide } from '../../hooks/useIsWide';
 import type { ScreenProps } from '../../navigation/routes';
+import { describeZone } from '../../wording';
 import { SyncBanner } from '../sync/SyncBanner';
 import { MainAction, PlanActions } from './detail/PlanActions';
 import { PlanAnswer } from './detail/PlanAnswer';
 import { PlanMenu } from './detail/PlanMenu';
 import { SplitsTable } from './detail/SplitsTable';
-import { Panes } from './Panes';
 
 export default function PlanDetailScreen({ route }: ScreenProps<'PlanDetail'>): ReactElement {
   return (
@@ -95,11 +96,11 @@ function PlanBackground({ plan, table }: { plan: Plan; table: PlanTable }): Reac
   const calls = headlampCalls(table);
   const remarks = [
     `Built from the splits of ${formatCount(plan.reference_count)} finishers, on the ${plan.course.course_as_of} course. Routes and cutoffs change, so check them with the race.`,
-    `Clock times are local to the race (${table.zone.name.replaceAll('_', ' ')}).`,
+    describeZone(table.zone),
     plan.splits.some((split) => split.estimated) &&
       'An estimated station had too few finishers timed, so it is placed by distance and climb.',
     plan.course.stations.some((station) => station.seg_gain_m === null) &&
-      'A dash stands for a climb that is unknown.',
+      'A dash stands for a gain that is unknown.',
     plan.status === 'completed' && 'The race is over, so its planned splits are locked.',
   ];
   return (

@@ -3,11 +3,10 @@ import { removeRecord } from '@pace/core/race/corrections';
 import type { RaceRow } from '@pace/core/race/progress';
 import { undoableCheckIn } from '@pace/core/race/taps';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { Row } from '../../components/Layout';
+import { Button, ButtonBar } from '../../components/Button';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { useAction } from '../../hooks/useAction';
-import { useNowMs } from '../../hooks/useNow';
+import { useNowMs } from '../../hooks/useNowMs';
 import { BigButton } from './BigButton';
 import type { RaceProps } from './controls';
 import { ManualArrivalDialog } from './ManualArrivalDialog';
@@ -41,7 +40,6 @@ export function ArrivedBar({
   useNowMs(UNDO_CHECK_MS);
   const undoable = undoableCheckIn(progress, controls.recorder, controls.now());
   const undo = useAction(() => last && undoable && controls.change(removeRecord(last, undoable)));
-  const leavable = offersLeft && next && last && !last.departure ? last.station : null;
 
   function mainButton(): ReactNode {
     if (ticked) {
@@ -73,12 +71,19 @@ export function ArrivedBar({
         </Notice>
       )}
       <ErrorNotice error={undo.error} />
-      <Row wrap>
+      <ButtonBar>
         {undoable && (
           <Button grow label="Undo last check-in" onPress={undo.run} testID="live.undo" />
         )}
-        {leavable && (
-          <Button grow label="Left" onPress={() => tap('departure', leavable)} testID="live.left" />
+        {/* It stays once pressed, or a bounce of the thumb would land on Undo. */}
+        {last && next && offersLeft && (
+          <Button
+            grow
+            label="Left"
+            disabled={last.departure !== null}
+            onPress={() => tap('departure', last.station)}
+            testID="live.left"
+          />
         )}
         {row && (
           <Button
@@ -89,7 +94,7 @@ export function ArrivedBar({
           />
         )}
         {children}
-      </Row>
+      </ButtonBar>
       {mainButton()}
       {typingFor && (
         <ManualArrivalDialog

@@ -1,4 +1,3 @@
-import { formatPlanClock } from '@pace/core/plan/table';
 import { formatWindow, type Forecast, type RaceOutlook } from '@pace/core/race/outlook';
 import type { RaceProgress } from '@pace/core/race/progress';
 import type { ReactElement, ReactNode } from 'react';
@@ -9,8 +8,6 @@ import { Text } from '../../components/Text';
 interface ForecastCardProps {
   progress: RaceProgress;
   outlook: RaceOutlook;
-  /** Adds when to set off, where a drive time is planned. */
-  forCrew?: boolean;
   children?: ReactNode;
 }
 
@@ -18,22 +15,13 @@ interface ForecastCardProps {
 export function ForecastCard({
   progress,
   outlook: { next, nextCrew, finish },
-  forCrew,
   children,
 }: ForecastCardProps): ReactElement | null {
   if (!next) return null;
 
   function line(forecast: Forecast, label: string, testID: string): ReactElement {
-    const { setOffAt } = forecast;
     return (
-      <Stat
-        label={label}
-        value={`Likely ${formatWindow(forecast, progress)}`}
-        detail={
-          forCrew && setOffAt ? `Set off by ${formatPlanClock(setOffAt, progress)}` : undefined
-        }
-        testID={testID}
-      />
+      <Stat label={label} value={`Likely ${formatWindow(forecast, progress)}`} testID={testID} />
     );
   }
 

@@ -3,7 +3,7 @@ import { raceProgress } from '@pace/core/race/progress';
 import type { ReactElement } from 'react';
 import { ConfirmDialog } from '../../components/Dialog';
 import { useLivePlan } from '../../hooks/useLivePlan';
-import { useOpenFromHome } from '../../navigation/useGoBack';
+import { useOpenFromHome } from '../../navigation/home';
 import { useRunnerControls } from './controls';
 import { StartDialog } from './StartDialog';
 

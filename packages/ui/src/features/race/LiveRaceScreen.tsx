@@ -1,23 +1,25 @@
 import type { Plan } from '@pace/core/plan/types';
 import { raceOutlook } from '@pace/core/race/outlook';
 import { raceProgress, type RaceProgress } from '@pace/core/race/progress';
-import { formatDuration, formatElapsed } from '@pace/core/time/format';
-import { minutesBetween, MS_PER_MIN, toInstant } from '@pace/core/time/instant';
-import type { Instant } from '@pace/core/time/types';
+import { MS_PER_MIN, toInstant } from '@pace/core/time/instant';
 import { useAtomValue } from 'jotai';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { CourseProfile } from '../../charts/CourseProfile';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Columns } from '../../components/Layout';
+import { Row } from '../../components/Layout';
 import { ErrorNotice } from '../../components/Notice';
+import { Panes } from '../../components/Panes';
 import { Screen } from '../../components/Screen';
 import { WithPlan } from '../../components/WithPlan';
 import { useAction } from '../../hooks/useAction';
 import { useClient } from '../../hooks/useClient';
-import { useNowMs } from '../../hooks/useNow';
+import { useIsWide } from '../../hooks/useIsWide';
+import { useNowMs } from '../../hooks/useNowMs';
 import { useUnits } from '../../hooks/useUnits';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { space } from '../../theme/tokens';
 import { SyncBanner } from '../sync/SyncBanner';
 import { ArrivedBar } from './ArrivedBar';
 import { AtStationCard } from './AtStationCard';
@@ -25,11 +27,13 @@ import { BigButton } from './BigButton';
 import { useRunnerControls } from './controls';
 import { Disagreements } from './Disagreements';
 import { EditableRaceTable } from './EditableRaceTable';
+import { FinishRecord } from './FinishRecord';
 import { ForecastCard } from './ForecastCard';
 import { NextStationSlab } from './NextStationSlab';
 import { RaceMenu } from './RaceMenu';
 import { StartDialog } from './StartDialog';
 import { useScreenForStatus } from './useScreenForStatus';
+import { describePhase } from './wording';
 import { WrongStationNotice } from './WrongStationNotice';
 
 export default function LiveRaceScreen({ route }: ScreenProps<'LiveRace'>): ReactElement {
@@ -44,13 +48,14 @@ function LiveRace({ plan }: { plan: Plan }): ReactElement {
   useScreenForStatus(plan, 'live');
   const navigation = useAppNavigation();
   const units = useUnits();
+  const isWide = useIsWide();
   const now = toInstant(useNowMs(MS_PER_MIN));
   const controls = useRunnerControls(plan.id);
   const history = useAtomValue(useClient().catalog.historyAtom(plan.course.slug));
   const progress = useMemo(() => raceProgress(plan), [plan]);
   const outlook = useMemo(() => raceOutlook(progress, history), [progress, history]);
-  // The tick must not wait for the profile and the long table to be drawn again.
-  const drawn = useDeferredValue(progress);
+  // Neither Arrived nor its tick waits for the profile and the long table to be drawn.
+  const drawn = useDeferredValue<RaceProgress | null>(progress, null);
   const [dialog, setDialog] = useState<'menu' | 'start' | null>(null);
   const finish = useAction(() => controls.change({ type: 'race.end', outcome: 'finished' }));
   const race = { progress, controls };
@@ -59,10 +64,11 @@ function LiveRace({ plan }: { plan: Plan }): ReactElement {
 
   return (
     <Screen
-      title={plan.course.race_name}
-      subtitle={describeClock(progress, now)}
+      scroll={!isWide}
+      title={describePhase(progress, now)}
+      subtitle={plan.course.race_name}
       actions={
-        <>
+        <Row gap="none" style={styles.actions}>
           <IconButton
             icon="share"
             label="Share"
@@ -75,7 +81,7 @@ function LiveRace({ plan }: { plan: Plan }): ReactElement {
             onPress={() => setDialog('menu')}
             testID="live.menu"
           />
-        </>
+        </Row>
       }
       banner={
         <>
@@ -103,27 +109,32 @@ function LiveRace({ plan }: { plan: Plan }): ReactElement {
       }
       testID="live"
     >
-      <Columns
-        first={
+      <Panes
+        tableShare={1.5}
+        answer={
           <>
             <NextStationSlab progress={progress} outlook={outlook} now={now} units={units} />
             <Disagreements {...race} />
             <AtStationCard progress={progress} />
-            <ForecastCard progress={progress} outlook={outlook} />
-            <Card>
-              <CourseProfile
-                course={drawn.plan.course}
-                units={units}
-                nights={drawn.darkness?.nights}
-                runnerKm={drawn.last?.station.cum_km ?? 0}
-              />
-            </Card>
+            <ForecastCard progress={progress} outlook={outlook}>
+              <FinishRecord key={progress.last?.index} outlook={outlook} />
+            </ForecastCard>
+            {drawn && (
+              <Card>
+                <CourseProfile
+                  course={drawn.plan.course}
+                  units={units}
+                  nights={drawn.darkness?.nights}
+                  runnerKm={drawn.last?.station.cum_km ?? 0}
+                />
+              </Card>
+            )}
           </>
         }
-        second={<EditableRaceTable progress={drawn} controls={controls} units={units} />}
+        table={drawn && <EditableRaceTable progress={drawn} controls={controls} units={units} />}
       />
       {dialog === 'menu' && (
-        <RaceMenu {...race} outlook={outlook} onCorrectStart={correctStart} onClose={closeDialog} />
+        <RaceMenu {...race} onCorrectStart={correctStart} onClose={closeDialog} />
       )}
       {dialog === 'start' && (
         <StartDialog {...race} title="Correct the start" onClose={closeDialog} />
@@ -132,8 +143,5 @@ function LiveRace({ plan }: { plan: Plan }): ReactElement {
   );
 }
 
-function describeClock({ startAt, next }: RaceProgress, now: Instant): string {
-  const elapsedMin = minutesBetween(startAt, now);
-  if (elapsedMin < 0) return `Live · starts in ${formatDuration(elapsedMin)}`;
-  return next ? `Live · ${formatElapsed(elapsedMin)} elapsed` : 'Live · at the finish';
-}
+// Leaves the title one line on the narrowest phone.
+const styles = StyleSheet.create({ actions: { marginRight: -space.md } });

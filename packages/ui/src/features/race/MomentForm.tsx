@@ -9,7 +9,7 @@ import { RadioList } from '../../components/Choices';
 import { ErrorNotice } from '../../components/Notice';
 import { ClockTimeField } from '../../fields/TimeFields';
 import { useAction } from '../../hooks/useAction';
-import { useNowMs } from '../../hooks/useNow';
+import { useNowMs } from '../../hooks/useNowMs';
 
 interface MomentFormProps {
   label: string;
@@ -42,13 +42,26 @@ export function MomentForm(props: MomentFormProps): ReactElement {
     if (moment) await props.onSave(moment);
   });
 
+  /** Latest first, so that the usual choice stays above the keyboard. */
+  function dayOptions(chosen: Instant) {
+    return [...moments].reverse().map((at) => {
+      const meaning = props.describe(at);
+      const isNews = at === chosen || meaning !== props.describe(chosen);
+      return {
+        value: at,
+        label: formatMoment(at, span.zone),
+        detail: isNews ? meaning : undefined,
+      };
+    });
+  }
+
   return (
     <>
       <ClockTimeField
         large
         autoFocus
         label={props.label}
-        hint="24-hour race time. Type 1945 for 19:45."
+        hint="Local time at the race. Type 1945 for 19:45."
         value={text}
         onChangeText={(newText) => {
           setText(newText);
@@ -63,11 +76,7 @@ export function MomentForm(props: MomentFormProps): ReactElement {
       {moment && (
         <RadioList
           label="Day"
-          options={moments.map((at) => ({
-            value: at,
-            label: formatMoment(at, span.zone),
-            detail: props.describe(at),
-          }))}
+          options={dayOptions(moment)}
           value={moment}
           onChange={setPicked}
           testID="moment.day"

@@ -7,10 +7,12 @@ import { formatDelta, formatElapsed } from '@pace/core/time/format';
 import type { Instant } from '@pace/core/time/types';
 import { formatDistance, formatHeight, formatPace } from '@pace/core/units/units';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Rule, Slab } from '../../components/Card';
-import { Stack } from '../../components/Layout';
+import { Row, Stack } from '../../components/Layout';
 import { Stat, StatRow } from '../../components/Stat';
 import { Text } from '../../components/Text';
+import { MarkWords } from '../plans/StationMarks';
 import { deltaTone } from './wording';
 
 interface NextStationSlabProps {
@@ -56,7 +58,7 @@ export function NextStationSlab({
   function describeCutoff({ station, at, neededPaceMinPerKm: pace }: NextCutoff): string {
     const time = formatPlanClock(at, progress);
     if (pace === null) return `${station.name} closed at ${time}.`;
-    return `${station.name} closes ${time}. Average ${formatPace(pace, units)} from ${last?.station.name ?? 'the start'} to make it.`;
+    return `${station.name} closes ${time}. You need ${formatPace(pace, units)} or faster from ${last?.station.name ?? 'the start'}.`;
   }
 
   const gainM = next.station.seg_gain_m;
@@ -66,7 +68,7 @@ export function NextStationSlab({
       <Stack gap="none">
         <Stat
           variant="title"
-          label={`Next station · ${formatDistance(next.segmentKm, units)}${climb}`}
+          label={`Next station · in ${formatDistance(next.segmentKm, units)}${climb}`}
           value={next.station.name}
           testID="live.next"
         />
@@ -75,9 +77,12 @@ export function NextStationSlab({
             Likely {formatWindow(outlook.next, progress)}
           </Text>
         )}
-        <Text tone="quiet" testID="live.planned">
-          Planned {formatPlanClock(next.arrivesAt, progress)}
-        </Text>
+        <Row wrap justify="space-between" style={styles.planned}>
+          <Text tone="quiet" testID="live.planned">
+            Planned {formatPlanClock(next.arrivesAt, progress)}
+          </Text>
+          <MarkWords split={next.split} />
+        </Row>
       </Stack>
       {(delta || cutoff) && (
         <>
@@ -108,3 +113,5 @@ function cutoffTone(inHandMin: number): 'danger' | 'caution' | 'text' {
   if (inHandMin < 0) return 'danger';
   return inHandMin < TIGHT_CUTOFF_MIN ? 'caution' : 'text';
 }
+
+const styles = StyleSheet.create({ planned: { rowGap: 0 } });

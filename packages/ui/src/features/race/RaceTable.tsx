@@ -29,10 +29,10 @@ export const RaceTable = memo(function RaceTable(props: RaceTableProps): ReactEl
   const hasStarted = progress.plan.status !== 'draft';
   const hasLegColumns = useIsWide() && hasStarted;
   const columns: TableColumn[] = [
-    { title: 'Station', flex: hasLegColumns ? 1.6 : 1.25 },
-    { title: 'Planned', flex: 0.9, align: 'right' },
+    { title: 'Station', flex: hasLegColumns ? 1.7 : 1.22 },
+    { title: 'Planned', flex: 1, align: 'right' },
   ];
-  if (hasStarted) columns.push({ title: 'Actual', flex: 1.1, align: 'right' });
+  if (hasStarted) columns.push({ title: 'Actual', flex: 1.08, align: 'right' });
   if (hasLegColumns)
     columns.push(
       { title: 'Elapsed', flex: 0.55, align: 'right' },

@@ -1,5 +1,11 @@
 import { formatPlanClock } from '@pace/core/plan/table';
-import { keepOnlyRecord, kindOf, moveRecord, removeRecord } from '@pace/core/race/corrections';
+import {
+  keepOnlyRecord,
+  kindOf,
+  moveRecord,
+  recordsAt,
+  removeRecord,
+} from '@pace/core/race/corrections';
 import type { RaceRow } from '@pace/core/race/progress';
 import type { PlanChange } from '@pace/core/sync/commands';
 import { mayCorrect, timeOf, type TimeRecord } from '@pace/core/sync/records';
@@ -20,13 +26,18 @@ export function RivalNotice({ progress, controls, row, rival }: RivalNoticeProps
   const settle = useAction((...changes: PlanChange[]) => changeInOrder(controls, changes));
   const time = formatPlanClock(timeOf(rival), progress);
   const following = progress.rows[row.index + 1]?.station;
-  const message = `${row.station.name} has a second ${kindOf(rival)} time, which does not count: ${time}, from ${recorderName(rival.recorded_by)}.`;
+  const describe = (record: TimeRecord): string =>
+    `${formatPlanClock(timeOf(record), progress)}, from ${recorderName(record.recorded_by, controls.recorder)},`;
+  const [counted = rival] = recordsAt(row, kindOf(rival));
+  const message = `Two ${kindOf(rival)} times at ${row.station.name}. ${describe(counted)} counts. ${describe(rival)} does not.`;
+
   return (
     <Notice icon="clock" message={message} testID="rival.message">
       {mayCorrect(controls.recorder, rival.recorded_by) && (
         <>
           {controls.recorder.role === 'runner' && (
             <Button
+              grow
               label={`Use ${time}`}
               onPress={() => settle.run(keepOnlyRecord(row, rival))}
               testID="rival.use"
@@ -34,12 +45,14 @@ export function RivalNotice({ progress, controls, row, rival }: RivalNoticeProps
           )}
           {following && (
             <Button
+              grow
               label={`Move to ${following.name}`}
               onPress={() => settle.run(...moveRecord(row, rival, following.id))}
               testID="rival.move"
             />
           )}
           <Button
+            grow
             kind="danger"
             label="Discard"
             onPress={() => settle.run(removeRecord(row, rival))}

@@ -13,9 +13,10 @@ import { ListRow } from '../../components/ListRow';
 import { ErrorNotice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useAction } from '../../hooks/useAction';
-import { useNowMs } from '../../hooks/useNow';
+import { useNowMs } from '../../hooks/useNowMs';
 import type { RaceProps } from './controls';
 import { MomentForm } from './MomentForm';
+import { describePhase } from './wording';
 
 interface StartDialogProps extends RaceProps {
   title: string;
@@ -55,6 +56,8 @@ export function StartDialog({
   function choices(): ReactElement {
     const [now, plannedAt] = [controls.now(), scheduledStartAt(plan)];
     const first = progress.rows.find(isReached);
+    const isEarly = !isCorrection && minutesBetween(now, plannedAt) > 0;
+    const wait = isEarly ? `${describePhase(progress, now)}. ` : '';
     return (
       <>
         <Text tone="quiet">
@@ -76,7 +79,7 @@ export function StartDialog({
             <ListRow
               icon="calendar"
               title={`As planned, ${formatMoment(plannedAt, zone)}`}
-              detail={describeGun(plannedAt)}
+              detail={wait + describeGun(plannedAt)}
               onPress={() => save.run(startTimes(plan, plannedAt))}
               testID="start.planned"
             />
@@ -120,7 +123,9 @@ export function StartDialog({
           span={() => gunSpan(progress)}
           initial={gunAt}
           describe={(at) =>
-            `${formatDuration(minutesBetween(at, startAt))} before the runner’s start`
+            minutesBetween(at, startAt) === 0
+              ? 'At the runner’s start'
+              : `${formatDuration(minutesBetween(at, startAt))} before the runner’s start`
           }
           saveLabel="Save gun"
           onSave={(at) => store({ started_at: startAt, gun_at: at })}

@@ -39,7 +39,7 @@ export function StationTimesDialog({
         <Stat
           label={kind === 'arrival' ? 'Arrived' : 'Left'}
           value={record ? formatPlanClock(timeOf(record), progress) : 'No time'}
-          detail={record && `${how} by ${recorderName(record.recorded_by)}`}
+          detail={record && `${how} by ${recorderName(record.recorded_by, controls.recorder)}`}
         />
         <Button
           label={isOwn ? 'Change' : 'Enter time'}

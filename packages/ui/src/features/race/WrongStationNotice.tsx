@@ -31,17 +31,23 @@ export function WrongStationNotice({
       message={`Was that ${row.station.name}? It took ${formatDuration(actualMin)}, and the plan says ${formatDuration(plannedMin)}.`}
       testID="hint.message"
     >
-      <Button label="Yes" onPress={() => setKeptId(record.id)} testID="hint.keep" />
-      <Button label="Undo" onPress={() => mend.run(removeRecord(row, record))} testID="hint.undo" />
+      <Button grow label="Yes" onPress={() => setKeptId(record.id)} testID="hint.keep" />
+      <Button
+        grow
+        label="Undo"
+        onPress={() => mend.run(removeRecord(row, record))}
+        testID="hint.undo"
+      />
       {likelier && (
         <Button
+          grow
           label={`Move to ${likelier.station.name}`}
           onPress={() => mend.run(...moveRecord(row, record, likelier.station.id))}
           testID="hint.move"
         />
       )}
       {suspectsStart && onCorrectStart && (
-        <Button label="Correct start" onPress={onCorrectStart} testID="hint.correctStart" />
+        <Button grow label="Correct start" onPress={onCorrectStart} testID="hint.correctStart" />
       )}
       <ErrorNotice error={mend.error} />
     </Notice>

@@ -6,7 +6,7 @@ import { addMinutes, minutesBetween } from '@pace/core/time/instant';
 import type { Tone } from '../../theme/tokens';
 import { recorderName } from './wording';
 
-export interface Remark {
+interface Remark {
   topic: string;
   text: string;
   tone: Tone;
@@ -50,13 +50,13 @@ function whatHappened(
     `recorded by ${recorderName(passage.record.recorded_by)}`;
   return [
     arrival && !hasLegColumns && `elapsed ${formatElapsed(arrival.elapsedMin)}`,
-    by(arrival),
-    departure && `left ${formatPlanClock(departure.at, progress)}`,
-    by(departure) !== by(arrival) && by(departure),
     leg &&
       !hasLegColumns &&
       `segment ${formatElapsed(leg.actualMin)}, ${formatSwing(leg.deltaMin)}`,
     leg?.passesSkipped && `measured from ${leg.fromName}`,
+    by(arrival),
+    departure && `left ${formatPlanClock(departure.at, progress)}`,
+    by(departure) !== by(arrival) && by(departure),
     arrival && arrival.rivals.length > 0 && `${arrival.rivals.length + 1} times recorded`,
   ];
 }
@@ -81,6 +81,6 @@ function whatWaits({ split, cutoff, arrival, arrivesAt }: RaceRow, progress: Rac
     split.drop_bag && 'drop bag',
     stopMin !== null &&
       `${formatDuration(stopMin)} stop, leave by ${formatPlanClock(leaveBy, progress)}`,
-    driveMin !== null && `${formatDuration(driveMin)} drive`,
+    driveMin !== null && `crew drives ${formatDuration(driveMin)}`,
   ];
 }

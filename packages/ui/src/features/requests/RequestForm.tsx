@@ -7,8 +7,8 @@ import { Row, Stack } from '../../components/Layout';
 import { ErrorNotice } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
 import { UnsavedGuard } from '../../fields/UnsavedGuard';
+import { useForm, useSubmit } from '../../fields/useForm';
 import { useAccount, useClient } from '../../hooks/useClient';
-import { useForm, useSubmit } from '../auth/useForm';
 
 const BLANK = {
   race_name: '',

@@ -6,7 +6,7 @@ import { scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
 import type { ReactElement } from 'react';
 import { Circle, Line, Path, Rect } from 'react-native-svg';
-import { ChartFrame, ChartLabel } from '../../components/ChartFrame';
+import { ChartFrame, ChartLabel } from '../../charts/ChartFrame';
 import { useColors } from '../../theme/theme';
 
 interface DeltaChartProps {

@@ -5,11 +5,13 @@ import { localDateAt } from '@pace/core/time/zone';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Confirmation, Dialog } from '../../components/Dialog';
-import { Columns, Row } from '../../components/Layout';
+import { ConfirmDialog, Dialog } from '../../components/Dialog';
+import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
+import { Panes } from '../../components/Panes';
 import { Screen } from '../../components/Screen';
 import { WithPlan } from '../../components/WithPlan';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useUnits } from '../../hooks/useUnits';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { useRunnerControls } from '../race/controls';
@@ -34,6 +36,7 @@ function ResultReview({ plan }: { plan: Plan }): ReactElement {
   useScreenForStatus(plan, 'completed');
   const navigation = useAppNavigation();
   const units = useUnits();
+  const isWide = useIsWide();
   const controls = useRunnerControls(plan.id);
   const progress = useMemo(() => raceProgress(plan), [plan]);
   const [dialog, setDialog] = useState<'menu' | 'start' | 'reopen' | null>(null);
@@ -41,12 +44,12 @@ function ResultReview({ plan }: { plan: Plan }): ReactElement {
   const closeDialog = (): void => setDialog(null);
 
   function open(screen: 'Export' | 'Share' | 'PlanDetail'): void {
-    closeDialog();
     navigation.navigate(screen, { planId: plan.id });
   }
 
   return (
     <Screen
+      scroll={!isWide}
       title={plan.course.race_name}
       subtitle={`Result · ${formatDate(localDateAt(progress.startAt, progress.zone))}`}
       actions={
@@ -60,8 +63,9 @@ function ResultReview({ plan }: { plan: Plan }): ReactElement {
       banner={<SyncBanner planId={plan.id} />}
       testID="result"
     >
-      <Columns
-        first={
+      <Panes
+        tableShare={1.5}
+        answer={
           <>
             <ResultSlab progress={progress} units={units} />
             <Row wrap>
@@ -90,7 +94,7 @@ function ResultReview({ plan }: { plan: Plan }): ReactElement {
             <SwingsCard progress={progress} />
           </>
         }
-        second={<EditableRaceTable {...race} units={units} />}
+        table={<EditableRaceTable {...race} units={units} />}
       />
       {dialog === 'start' && (
         <StartDialog {...race} title="Correct the start" onClose={closeDialog} />
@@ -120,14 +124,13 @@ function ResultReview({ plan }: { plan: Plan }): ReactElement {
         </Dialog>
       )}
       {dialog === 'reopen' && (
-        <Dialog title="Reopen the race?" onClose={closeDialog}>
-          <Confirmation
-            message="It goes live again, with every recorded time."
-            confirmLabel="Reopen"
-            onConfirm={() => controls.change({ type: 'race.reopen' })}
-            onClose={closeDialog}
-          />
-        </Dialog>
+        <ConfirmDialog
+          title="Reopen the race?"
+          message="It goes live again, with every recorded time."
+          confirmLabel="Reopen"
+          onConfirm={() => controls.change({ type: 'race.reopen' })}
+          onClose={closeDialog}
+        />
       )}
     </Screen>
   );

@@ -6,13 +6,13 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
+import { useForm, useSubmit } from '../../fields/useForm';
 import { useClient } from '../../hooks/useClient';
 import { useAppNavigation } from '../../navigation/routes';
 import { CodeSentNote } from '../auth/CodeSentNote';
 import { CodeField } from '../auth/fields';
 import { PasswordForm } from '../auth/PasswordForm';
 import { SendAgain } from '../auth/SendAgain';
-import { useForm, useSubmit } from '../auth/useForm';
 
 interface ProfileDialogProps {
   profile: Profile;
@@ -62,10 +62,7 @@ export function PasswordDialog({ profile, onClose }: ProfileDialogProps): ReactE
   const navigation = useAppNavigation();
   const [isSaved, setIsSaved] = useState(false);
 
-  function openReset(): void {
-    onClose();
-    navigation.navigate('ResetPassword', { email: profile.email });
-  }
+  const openReset = (): void => navigation.navigate('ResetPassword', { email: profile.email });
 
   return (
     <Dialog title="Password" onClose={onClose}>

@@ -7,7 +7,7 @@ import { ErrorNotice } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
 import { useAction } from '../../hooks/useAction';
 import { useAccount, useClient } from '../../hooks/useClient';
-import { useSession } from '../auth/useSession';
+import { useSession } from '../../hooks/useSession';
 
 export function useDisplayName(): string {
   const session = useSession();

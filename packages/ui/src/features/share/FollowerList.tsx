@@ -4,7 +4,7 @@ import { MS_PER_MIN, toInstant } from '@pace/core/time/instant';
 import { useState, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { useNowMs } from '../../hooks/useNow';
+import { useNowMs } from '../../hooks/useNowMs';
 
 const FIRST_SHOWN_COUNT = 6;
 

@@ -2,9 +2,9 @@ import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { useAccount } from '../../hooks/useClient';
 import { useAppNavigation } from '../../navigation/routes';
+import { countOf } from '../../wording';
 import { Strip } from './Strip';
 import { SyncStrip } from './SyncStrip';
-import { countOf } from './wording';
 
 /** Shows nothing while all is well. Given a plan, it speaks of that plan alone. */
 export function SyncBanner({ planId }: { planId?: string }): ReactElement {

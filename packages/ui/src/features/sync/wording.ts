@@ -2,16 +2,13 @@ import type { SyncStatus } from '@pace/client/sync/types';
 import type { Plan } from '@pace/core/plan/types';
 import type { Command } from '@pace/core/sync/commands';
 import { formatMoment } from '@pace/core/time/format';
+import { countOf } from '../../wording';
 
 export interface QueueWording {
   headline: string;
   detail: string;
   /** What the user can do about it. */
   remedy: 'retry' | 'signIn' | 'endRace';
-}
-
-export function countOf(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** Recorded times are what a runner counts, so other changes are named only when there are none. */

@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
 import { useAppNavigation } from '../../../navigation/routes';
+import { size } from '../../../theme/tokens';
 import { GoLiveDialog } from '../../race/GoLiveDialog';
 
 const ONWARD = {
@@ -15,9 +16,6 @@ const ONWARD = {
     testID: 'plan.openResult',
   },
 } as const;
-
-/** On a narrower phone the three buttons fit one line only without their icons. */
-const ICONS_FROM = 350;
 
 const ACTIONS = [
   { screen: 'EditSplits', icon: 'edit', label: 'Edit', testID: 'plan.edit' },
@@ -55,7 +53,8 @@ export function MainAction({ plan }: { plan: Plan }): ReactElement {
 
 export function PlanActions({ plan }: { plan: Plan }): ReactElement {
   const navigation = useAppNavigation();
-  const hasIcons = useWindowDimensions().width >= ICONS_FROM;
+  // On a narrower phone the three buttons fit one line only without their icons.
+  const hasIcons = useWindowDimensions().width >= size.roomyFrom;
   return (
     <Row wrap>
       {ACTIONS.map(({ screen, ...button }) => {

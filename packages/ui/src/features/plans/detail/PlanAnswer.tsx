@@ -5,7 +5,7 @@ import { formatPlanClock } from '@pace/core/plan/table';
 import type { RaceProgress } from '@pace/core/race/progress';
 import { formatDate, formatElapsed } from '@pace/core/time/format';
 import { localDateAt, localTimeAt } from '@pace/core/time/zone';
-import { formatDistance, formatHeight } from '@pace/core/units/units';
+import { formatHeight } from '@pace/core/units/units';
 import type { ReactElement } from 'react';
 import { CourseProfile } from '../../../charts/CourseProfile';
 import { Rule, Slab } from '../../../components/Card';
@@ -14,6 +14,7 @@ import { Stat, StatRow } from '../../../components/Stat';
 import { Text } from '../../../components/Text';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { useUnits } from '../../../hooks/useUnits';
+import { describeDistance } from '../../../wording';
 import { StatusBadge } from '../StatusBadge';
 import { TightestCutoff } from '../TightestCutoff';
 
@@ -21,7 +22,7 @@ export function PlanAnswer({ progress }: { progress: RaceProgress }): ReactEleme
   const units = useUnits();
   const isWide = useIsWide();
   const { plan, summary, startAt, zone } = progress;
-  const { distance_label, distance_km, gain_m } = plan.course;
+
   return (
     <Slab>
       <Row align="flex-start">
@@ -62,7 +63,7 @@ export function PlanAnswer({ progress }: { progress: RaceProgress }): ReactEleme
         testID="plan.profile"
       />
       <Text variant="small" tone="quiet">
-        {`${distance_label} · ${formatDistance(distance_km, units)} · climb ${formatHeight(gain_m, units)}`}
+        {`${describeDistance(plan.course, units)} · gain ${formatHeight(plan.course.gain_m, units)}`}
       </Text>
     </Slab>
   );

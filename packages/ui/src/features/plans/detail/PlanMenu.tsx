@@ -56,11 +56,6 @@ function Menu({ plan, open }: { plan: Plan; open(opened: Opened): void }): React
     navigation.replace('PlanDetail', { planId });
   });
 
-  function compare(): void {
-    open(null);
-    navigation.navigate('Compare', { planId: plan.id });
-  }
-
   return (
     <Dialog flush title={plan.name} onClose={() => open(null)}>
       <ListRow icon="rename" title="Rename" onPress={() => open('rename')} testID="plan.rename" />
@@ -72,7 +67,12 @@ function Menu({ plan, open }: { plan: Plan; open(opened: Opened): void }): React
           testID="plan.schedule"
         />
       )}
-      <ListRow icon="compare" title="Compare goals" onPress={compare} testID="plan.compare" />
+      <ListRow
+        icon="compare"
+        title="Compare goals"
+        onPress={() => navigation.navigate('Compare', { planId: plan.id })}
+        testID="plan.compare"
+      />
       <ListRow
         icon="copy"
         title="Duplicate"

@@ -12,7 +12,7 @@ import { useUnits } from '../../../hooks/useUnits';
 import { useAppNavigation } from '../../../navigation/routes';
 import { makeStyles } from '../../../theme/theme';
 import { space } from '../../../theme/tokens';
-import { stationRemarks } from './stationRemarks';
+import { splitBadges } from './splitBadges';
 import { phoneLayout, stationFigures, summaryFigures, wideLayout } from './splitsLayouts';
 
 /** The window width at which all eight columns fit beside the chart. */
@@ -52,7 +52,7 @@ export const SplitsTable = memo(function SplitsTable({
               <TableRow
                 columns={columns}
                 cells={cells(stationFigures(row, table, units))}
-                below={stationRemarks(row, table, isFull)}
+                below={splitBadges(row, table, isFull)}
                 wash={isOverCutoff(row) ? 'danger' : undefined}
                 action={{
                   label: `Details and notes for ${name}`,

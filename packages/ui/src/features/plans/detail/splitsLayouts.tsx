@@ -67,9 +67,9 @@ export function summaryFigures(table: PlanTable, units: Units): Figures {
 /** The same figures in three columns of two lines, with cutoffs left to the station's screen. */
 export const phoneLayout: SplitsLayout = {
   columns: [
-    { title: 'Station', flex: 1.7 },
-    { title: 'Arrival', flex: 1.2, align: 'right' },
-    { title: 'Segment', flex: 0.95, align: 'right' },
+    { title: 'Station', subtitle: 'Distance, gain', flex: 1.7 },
+    { title: 'Arrival', subtitle: 'Elapsed', flex: 1.2, align: 'right' },
+    { title: 'Segment', subtitle: 'Pace', flex: 0.95, align: 'right' },
   ],
   cells: ({ name, distance, gain, clock, elapsed, segment, pace, split }) => [
     <>

@@ -10,7 +10,7 @@ import { Slab } from '../../../components/Card';
 import { Row } from '../../../components/Layout';
 import { Stat } from '../../../components/Stat';
 import { useIsWide } from '../../../hooks/useIsWide';
-import { useNowMs } from '../../../hooks/useNow';
+import { useNowMs } from '../../../hooks/useNowMs';
 import { useAppNavigation } from '../../../navigation/routes';
 import { space } from '../../../theme/tokens';
 import { DeletePlanDialog } from '../DeletePlanDialog';

@@ -2,7 +2,6 @@ import { formatPercentile } from '@pace/core/pacing/percentiles';
 import type { PlanSummary } from '@pace/core/plan/types';
 import { formatAgo, formatDate, formatElapsed } from '@pace/core/time/format';
 import type { Instant } from '@pace/core/time/types';
-import { formatDistance } from '@pace/core/units/units';
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { IconButton } from '../../../components/Button';
@@ -13,6 +12,7 @@ import { useUnits } from '../../../hooks/useUnits';
 import { useAppNavigation } from '../../../navigation/routes';
 import { makeStyles } from '../../../theme/theme';
 import { radius, size, space } from '../../../theme/tokens';
+import { describeDistance } from '../../../wording';
 import { StatusBadge } from '../StatusBadge';
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -31,6 +31,7 @@ export const PlanListRow = memo(function PlanListRow({
   const isWide = useIsWide();
   const navigation = useAppNavigation();
   const canDelete = plan.status !== 'live';
+  const screen = plan.status === 'completed' ? 'ResultReview' : 'PlanDetail';
   return (
     <View style={styles.card}>
       <SwipeToDelete enabled={canDelete} onDelete={() => onDelete(plan)}>
@@ -39,7 +40,7 @@ export const PlanListRow = memo(function PlanListRow({
             <Pressable
               role="button"
               disabled={isSwiping}
-              onPress={() => navigation.navigate('PlanDetail', { planId: plan.id })}
+              onPress={() => navigation.navigate(screen, { planId: plan.id })}
               style={({ pressed }) => [styles.body, pressed && styles.pressed]}
               testID="plans.row"
             >
@@ -67,7 +68,7 @@ function PlanFacts({ plan, now }: Omit<PlanListRowProps, 'onDelete'>): ReactElem
   const styles = useStyles();
   const isWide = useIsWide();
   const units = useUnits();
-  const { time, detail } = headlineOf(plan);
+  const { time, detail, target } = headlineOf(plan);
   const status = (
     <Row wrap style={[styles.status, isWide && styles.wideStatus]}>
       <StatusBadge status={plan.status} testID="plans.row.status" />
@@ -86,7 +87,7 @@ function PlanFacts({ plan, now }: Omit<PlanListRowProps, 'onDelete'>): ReactElem
           <Stack gap="none" grow={isWide}>
             <Text>{plan.race_name}</Text>
             <Text variant="small" tone="quiet">
-              {plan.distance_label} · {formatDistance(plan.distance_km, units)}
+              {describeDistance(plan, units)}
               {isWide ? ` · ${formatDate(plan.race_date)}` : ''}
             </Text>
           </Stack>
@@ -98,6 +99,11 @@ function PlanFacts({ plan, now }: Omit<PlanListRowProps, 'onDelete'>): ReactElem
           <Text variant="small" tone="quiet" testID="plans.row.detail">
             {detail}
           </Text>
+          {target !== undefined && (
+            <Text variant="small" tone="quiet">
+              {target}
+            </Text>
+          )}
         </Stack>
         {isWide && status}
       </Row>
@@ -106,11 +112,12 @@ function PlanFacts({ plan, now }: Omit<PlanListRowProps, 'onDelete'>): ReactElem
   );
 }
 
-function headlineOf(plan: PlanSummary): { time: string; detail: string } {
+function headlineOf(plan: PlanSummary): { time: string; detail: string; target?: string } {
   const { actual_finish_min, finish_percentile, target_percentile } = plan;
   const target = `Target ${formatElapsed(plan.target_finish_min)}`;
   if (actual_finish_min !== null && finish_percentile !== null) {
-    return { time: formatElapsed(actual_finish_min), detail: formatPercentile(finish_percentile) };
+    const detail = formatPercentile(finish_percentile);
+    return { time: formatElapsed(actual_finish_min), detail, target };
   }
   if (plan.outcome === 'dnf') return { time: 'DNF', detail: target };
   const time = formatElapsed(plan.planned_finish_min);

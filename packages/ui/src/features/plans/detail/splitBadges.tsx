@@ -12,11 +12,7 @@ import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 
 /** What goes under a station's figures, if anything. A phone leaves the long parts a tap away. */
-export function stationRemarks(
-  row: PlanRow,
-  table: PlanTable,
-  isFull: boolean,
-): ReactElement | null {
+export function splitBadges(row: PlanRow, table: PlanTable, isFull: boolean): ReactElement | null {
   const { split, cutoff, leaveBy } = row;
   const badges: ComponentProps<typeof Badge>[] = [];
   if (!isFull && cutoff && cutoff.marginMin < 0) {

@@ -5,8 +5,8 @@ import { useColors } from '../theme/theme';
 import { fonts } from '../theme/tokens';
 
 interface ChartFrameProps {
-  /** Says in words what the picture shows. */
-  label: string;
+  /** Says in words what the picture shows; `null` for a decoration. */
+  label: string | null;
   height: number;
   /** Draws the SVG's content once the width is known. */
   children(width: number): ReactNode;
@@ -17,9 +17,9 @@ export function ChartFrame({ label, height, children, testID }: ChartFrameProps)
   const [width, setWidth] = useState(0);
   return (
     <View
-      accessible
-      role="img"
-      aria-label={label}
+      {...(label === null
+        ? { 'aria-hidden': true }
+        : { accessible: true, role: 'img', 'aria-label': label })}
       style={{ height }}
       // A screen under another one measures 0 on the web; its picture stays for the way back.
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}

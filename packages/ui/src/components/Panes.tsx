@@ -1,21 +1,34 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Row } from '../../components/Layout';
-import { space } from '../../theme/tokens';
+import { useIsWide } from '../hooks/useIsWide';
+import { space } from '../theme/tokens';
+import { Row } from './Layout';
 
 const LEAST_WIDTH = 340;
 
 interface PanesProps {
   answer: ReactNode;
   table: ReactNode;
+  /** How many times wider the table is than the answer. */
+  tableShare?: number;
 }
 
-/** For a wide screen: each side scrolls by itself, so the answer stays beside a long table. */
-export function Panes({ answer, table }: PanesProps): ReactElement {
+/**
+ * On a wide screen each side scrolls by itself, so the answer stays beside a long table. On a phone
+ * one follows the other, and the `Screen` scrolls.
+ */
+export function Panes({ answer, table, tableShare = 2 }: PanesProps): ReactElement {
+  if (!useIsWide())
+    return (
+      <>
+        {answer}
+        {table}
+      </>
+    );
   return (
     <Row grow gap="xl" align="stretch">
       <Pane share={1}>{answer}</Pane>
-      <Pane share={2}>{table}</Pane>
+      <Pane share={tableShare}>{table}</Pane>
     </Row>
   );
 }

@@ -1,7 +1,7 @@
 import { ServerError } from '@pace/client/http/errors';
 import { useState } from 'react';
 import { ValidationError, type Schema } from 'yup';
-import { useAction } from '../../hooks/useAction';
+import { useAction } from '../hooks/useAction';
 
 type Errors = Record<string, string | undefined>;
 
