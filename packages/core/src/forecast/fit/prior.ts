@@ -4,8 +4,7 @@ import type { Prior } from './regression';
 
 /** The mean weights over many courses, as `npm run backtest -- --pooled-weights` prints them. */
 const POOLED_WEIGHTS = [
-  -0.031, -0.001, 0.008, 0.007, 0.013, 0.008, -0.036, 0.556, 0.261, 0.123, 0.076, 0.053, -0.149,
-  0.003,
+  -0.03, 0, 0.008, 0.007, 0.013, 0.008, -0.038, 0.586, 0.257, 0.113, 0.063, 0.039, -0.165, 0.033,
 ];
 
 /** How firmly a leg's weight, and each step of the curve over places, is held to the pooled one. */

@@ -2,11 +2,10 @@ import { quantile } from 'simple-statistics';
 import { formAt, PLACE_KNOTS, WEIGHT_UNITS, type Form } from '../form';
 import { toStored } from '../historyFormat';
 import type { StationModel } from '../types';
-import { fitAcrossEditions, type EditionSample } from './editionOffsets';
 import type { Finisher } from './finishers';
 import { pooledPrior } from './prior';
 import { fitReach } from './reach';
-import { residual } from './regression';
+import { fitRobustly, residual, type Sample } from './regression';
 
 /** Besides the finish. Stations between these are interpolated, which keeps the model small. */
 const STEPS = [1, 2, 4, 8];
@@ -16,7 +15,8 @@ const MIN_SAMPLE_COUNT = 10;
 /** Routes and stations drift, so each edition counts this much of the one after it. */
 const EDITION_DECAY = 0.8;
 
-interface RunnerSample extends EditionSample {
+interface RunnerSample extends Sample {
+  year: number;
   form: Form;
 }
 
@@ -37,8 +37,8 @@ function samplesBetween(
   return timed.map(({ year, timesMin, form }) => {
     const byRatioMin = (typicalMin[to]! - typicalMin[from]!) * form.slowness;
     const outcome = Math.log((timesMin[to]! - timesMin[from]!) / byRatioMin);
-    const age = editions.indexOf(year);
-    return { age, form, features: form.features, outcome, weight: editionWeights[age]! };
+    const weight = editionWeights[editions.indexOf(year)]!;
+    return { year, form, features: form.features, outcome, weight };
   });
 }
 
@@ -61,14 +61,13 @@ export function fitStationModel(
   for (const step of [...STEPS.filter((each) => each < stepsToFinish), stepsToFinish]) {
     const samples = samplesBetween(from, from + step, arrived, typicalMin);
     if (samples.length < MIN_SAMPLE_COUNT) continue;
-    const editionCount = new Set(samples.map(({ age }) => age)).size;
-    const weights = fitAcrossEditions(samples, editionCount, prior);
+    const weights = fitRobustly(samples, prior);
     const misses = samples.map((sample) => {
       return { error: residual(sample, weights), weight: sample.weight, form: sample.form };
     });
     model.steps.push(step);
     model.weights.push(weights.map((weight, at) => toStored(weight, WEIGHT_UNITS[at]!)));
-    model.reaches.push(fitReach(misses, editionCount, step));
+    model.reaches.push(fitReach(misses, editionsOf(samples).length, step));
   }
   return model;
 }
