@@ -73,6 +73,13 @@ describe('the printable page', () => {
     expect(page).toContain('&lt;img src=x&gt; ice &amp; soup');
   });
 
+  test('the crew sheet ends at the finish, which not every race marks for crew', () => {
+    const { splits } = makeContent();
+    splits[5].crew = null;
+    const page = printablePage(makePlan({ splits }), { ...PRINT, layout: 'crew' });
+    expect(page).toContain('<b>Finish</b>');
+  });
+
   test('the crew sheet carries a QR code only when the plan is shared', () => {
     const crew = { ...PRINT, layout: 'crew' };
     expect(printablePage(makePlan(), crew)).not.toContain('<svg');

@@ -29,10 +29,10 @@ export interface RaceOutlook {
   finishRecord: FinishRecord | null;
 }
 
-/** Where no station is marked for crew, every station. */
+/** The stations marked for crew and the finish, or every station where none is marked. */
 export function crewRows<Row extends PlanRow>(rows: Row[]): Row[] {
-  const marked = rows.filter(({ split }) => split.crew === true);
-  return marked.length > 0 ? marked : rows;
+  if (!rows.some(({ split }) => split.crew)) return rows;
+  return rows.filter(({ split, station }) => split.crew || station.is_finish);
 }
 
 export function raceOutlook(progress: RaceProgress, history: CourseHistory | null): RaceOutlook {
