@@ -19,6 +19,7 @@ export async function readPlanStates(
   planIds: string[],
   recorder: Recorder,
 ): Promise<PlanState[]> {
+  if (planIds.length === 0) return [];
   const confirmedPlans = await readConfirmed(db, planIds);
   const waiting = await db
     .selectFrom('outbox')
@@ -38,6 +39,15 @@ export async function readPlanStates(
     states.push({ id, plan: replayCommands(base, queued, recorder), queued, heldReason });
   }
   return states;
+}
+
+export async function readPlanState(
+  db: PlanDatabase,
+  planId: string,
+  recorder: Recorder,
+): Promise<PlanState> {
+  const [state] = await readPlanStates(db, [planId], recorder);
+  return state!;
 }
 
 /** A race stays on screen while its commands wait, even if its plan was deleted elsewhere. */

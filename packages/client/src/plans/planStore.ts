@@ -4,7 +4,7 @@ import { refused } from '@pace/core/sync/verdicts';
 import { atom, type Atom, type Getter } from 'jotai/vanilla';
 import type { Loadable } from '../loadable';
 import { perKey } from '../perKey';
-import { isAnotherPlanLive } from './localPlans';
+import { isAnotherPlanLive, readPlanState } from './localPlans';
 import { keepRefused, RefusedError, tryToQueue } from './outbox';
 import type { Replica } from './replica';
 import type { LocalPlan, PlanStore } from './types';
@@ -49,9 +49,11 @@ export function createPlanStore(options: PlanStoreOptions): PlanStore {
 
   const change: PlanStore['change'] = async (planId, wanted) => {
     const stamp = options.stamp(planId);
+    // Made now, so that it shows the change by the time that this resolves.
     replica.stateAtom(planId);
     const queued = await replica.write(async (trx, touch) => {
-      const plan = await replica.planIn(trx, planId);
+      const before = await readPlanState(trx, planId, replica.recorder);
+      const { plan } = before;
       const change = typeof wanted === 'function' ? plan && wanted(plan) : wanted;
       if (!change && !plan) throw new RefusedError(refused('plan_gone'));
       if (!change) return null;
@@ -68,7 +70,10 @@ export function createPlanStore(options: PlanStoreOptions): PlanStore {
       if (goesLive && (await isAnotherPlanLive(trx, planId))) {
         throw new RefusedError(refused('another_live'));
       }
-      touch(planId);
+      // Deleting a plan that is already gone queues nothing.
+      if (plan ?? outcome.plan) {
+        touch(planId, { ...before, plan: outcome.plan, queued: [...before.queued, command] });
+      }
       return command;
     });
     options.onQueued();

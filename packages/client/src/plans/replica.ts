@@ -1,11 +1,17 @@
 import { summarizePlan } from '@pace/core/plan/summary';
-import type { Plan, PlanSummary, Recorder } from '@pace/core/plan/types';
+import type { PlanSummary, Recorder } from '@pace/core/plan/types';
 import { Mutex } from 'async-mutex';
 import { atom, type Atom, type PrimitiveAtom } from 'jotai/vanilla';
 import type { Siblings } from '../platform/device';
 import type { Store } from '../store';
 import { readBacklog, type Backlog } from './backlog';
-import { readPlanStates, readSummaries, storeSummary, type PlanState } from './localPlans';
+import {
+  readPlanState,
+  readPlanStates,
+  readSummaries,
+  storeSummary,
+  type PlanState,
+} from './localPlans';
 import type { PlanDatabase } from './tables';
 
 export interface ReplicaOptions {
@@ -18,8 +24,8 @@ export interface ReplicaOptions {
   onSiblingChange(): void;
 }
 
-/** Names a plan that a transaction has changed. */
-type Touch = (planId: string) => void;
+/** Names a plan that a transaction has changed. Giving its new state spares reading it back. */
+type Touch = (planId: string, state?: PlanState) => void;
 
 /** The plans in one database, and the atoms that mirror them in every tab. */
 export interface Replica {
@@ -33,7 +39,6 @@ export interface Replica {
   read<Result>(work: (db: PlanDatabase) => Promise<Result>): Promise<Result>;
   /** Resolves once the transaction has committed and the atoms show it. */
   write<Result>(work: (trx: PlanDatabase, touch: Touch) => Promise<Result>): Promise<Result>;
-  planIn(db: PlanDatabase, planId: string): Promise<Plan | null>;
   /** Lets the writes in hand finish. */
   close(): Promise<void>;
 }
@@ -72,24 +77,23 @@ export function createReplica(options: ReplicaOptions): Replica {
     if (known) return known;
     const created = atom<PlanState | null>(null);
     stateAtoms.set(planId, created);
-    load(async (db) => {
-      const [state = null] = await readPlanStates(db, [planId], recorder);
-      store.set(created, state);
-    });
+    load(async (db) => store.set(created, await readPlanState(db, planId, recorder)));
     return created;
   }
 
   const write: Replica['write'] = (work) =>
     inTurn(async (db) => {
-      const planIds: string[] = [];
+      const known: PlanState[] = [];
+      const unreadIds: string[] = [];
+      const touch: Touch = (planId, state) => (state ? known.push(state) : unreadIds.push(planId));
       const { result, states, backlog } = await db.transaction().execute(async (trx) => {
-        const result = await work(trx, (planId) => planIds.push(planId));
-        const states = await readPlanStates(trx, planIds, recorder);
+        const result = await work(trx, touch);
+        const states = [...known, ...(await readPlanStates(trx, unreadIds, recorder))];
         for (const state of states) await storeSummary(trx, state);
         return { result, states, backlog: await readBacklog(trx) };
       });
       store.set(showAtom, states, backlog);
-      siblings.announce(topic, JSON.stringify(planIds));
+      siblings.announce(topic, JSON.stringify(states.map(({ id }) => id)));
       return result;
     });
 
@@ -115,7 +119,6 @@ export function createReplica(options: ReplicaOptions): Replica {
     faultAtom,
     read,
     write,
-    planIn: async (db, planId) => (await readPlanStates(db, [planId], recorder))[0]?.plan ?? null,
     close() {
       stopListening();
       return turns.waitForUnlock();

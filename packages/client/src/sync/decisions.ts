@@ -2,6 +2,7 @@ import { duplicateContent } from '@pace/core/plan/create';
 import type { CommandStamp } from '@pace/core/sync/commands';
 import { retryCommands, type RefusedWrite } from '@pace/core/sync/retry';
 import { newId } from '../ids';
+import { readPlanState } from '../plans/localPlans';
 import { keepRefused, RefusedError, removeFromOutbox, tryToQueue } from '../plans/outbox';
 import type { Replica } from '../plans/replica';
 
@@ -32,7 +33,7 @@ export function createDecisions(
   return {
     retry: (write) =>
       replace(write, async (trx, touch) => {
-        const before = await replica.planIn(trx, write.seenPlan.id);
+        const { plan: before } = await readPlanState(trx, write.seenPlan.id, replica.recorder);
         const commands = retryCommands(write, before, newId);
         let plan = before;
         let refusedCount = 0;

@@ -1,7 +1,7 @@
 import type { Command } from '@pace/core/sync/commands';
 import type { PushReply } from '@pace/core/sync/protocol';
 import { readVersions, storeUnlessOvertaken } from '../plans/confirmedPlans';
-import { readPlanStates } from '../plans/localPlans';
+import { readPlanState } from '../plans/localPlans';
 import { storeVerdict } from '../plans/outbox';
 import type { Replica } from '../plans/replica';
 import type { PlanDatabase } from '../plans/tables';
@@ -35,14 +35,14 @@ export async function listPushSteps(
   monitoring: Monitoring,
 ): Promise<PushSteps> {
   async function pushBatch(planId: string): Promise<boolean> {
-    const [[state], [asked]] = await replica.read(
+    const [state, [asked]] = await replica.read(
       async (db) =>
         [
-          await readPlanStates(db, [planId], replica.recorder),
+          await readPlanState(db, planId, replica.recorder),
           await readVersions(db, [planId]),
         ] as const,
     );
-    if (!state || !asked || state.queued.length === 0) return false;
+    if (!asked || state.queued.length === 0) return false;
 
     const batch = nextBatch(state);
     const { verdicts, current } = await push(planId, batch);
