@@ -1,4 +1,5 @@
 import { purgeDeletedPlans } from '@pace/server/sync/purge';
+import { sql } from 'kysely';
 import type { Actor } from './actor';
 import { decideOnRefused, useTheApp } from './users';
 import type { World } from './world';
@@ -29,6 +30,22 @@ async function answered({ wire, actor }: Scene) {
   const [exchange] = wire.inFlight(actor.name);
   if (exchange && !exchange.reply) await wire.advance(exchange);
   return exchange;
+}
+
+/** The server loses its database connection with a table written and nothing yet committed. */
+async function cutOffTransaction({ wire, dice, server }: Scene) {
+  const exchange = wire.inFlight().find(({ url, reply }) => !reply && url.endsWith('/commands'));
+  if (!exchange) return NOTHING;
+  const table = sql.table(dice.pick(['plans', 'check_ins', 'command_receipts']));
+  await sql`
+    CREATE FUNCTION hang_up() RETURNS trigger LANGUAGE plpgsql
+      AS 'BEGIN PERFORM pg_terminate_backend(pg_backend_pid()), pg_sleep(60); END';
+    CREATE CONSTRAINT TRIGGER hang_up AFTER INSERT OR UPDATE ON ${table}
+      INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION hang_up();
+  `.execute(server.db);
+  exchange.reply = await wire.serve({ ...exchange, mayFail: true });
+  await sql`DROP FUNCTION hang_up CASCADE`.execute(server.db);
+  return exchange.reply.status === 503 ? 'cutOffTransaction' : 'slowSignal';
 }
 
 export const EVENTS: Record<string, Event> = {
@@ -89,6 +106,7 @@ export const EVENTS: Record<string, Event> = {
       scene.wire.inFlight().forEach(scene.wire.lose);
     },
   ],
+  cutOffTransaction: [6, cutOffTransaction],
   expiredTokens: [2, ({ server }) => server.expireAccessTokens()],
   skewedClock: [
     4,

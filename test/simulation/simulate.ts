@@ -75,8 +75,10 @@ export async function simulate(
   try {
     await play(world, story);
   } catch (cause) {
-    throw new Error(`Seed ${seed}: ${(cause as Error).message}\n${story.join(', ')}`, { cause });
+    const report = [`Seed ${seed}: ${(cause as Error).message}`, story.join(', ')];
+    throw new Error([...report, ...world.server.logLines].join('\n'), { cause });
   } finally {
+    world.server.logLines.length = 0;
     for (const actor of world.actors) await actor.close();
   }
   for (const [name, count] of Object.entries(world.ledger.tally))

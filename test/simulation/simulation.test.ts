@@ -3,13 +3,15 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { simulate } from './simulate';
 import { startSimulatedServer, type SimulatedServer } from './world';
 
-const QUICK_SEEDS = [1, 2, 3];
+/** Between them these meet every fault, and need a receipt. */
+const QUICK_SEEDS = [1, 6, 7];
 const FAULTS = [
   'lostReply',
   'repeatedRequest',
   'lateRequest',
   'clientRestart',
   'serverRestart',
+  'cutOffTransaction',
   'expiredTokens',
   'skewedClock',
   'purge',

@@ -11,6 +11,8 @@ export interface Exchange {
   init: RequestInit;
   /** Set once the server has answered. */
   reply?: Response;
+  /** The simulation is about to make the server fail on it. */
+  mayFail?: boolean;
   resolve(reply: Response): void;
   reject(error: Error): void;
 }
@@ -31,11 +33,12 @@ export function createWire(ledger: Ledger) {
   const pushes: Exchange[] = [];
   const streams = new Set<Stream>();
 
-  async function serve({ url, init }: Exchange): Promise<Response> {
+  async function serve({ url, init, mayFail }: Exchange): Promise<Response> {
     const headers = { ...init.headers, 'accept-encoding': 'identity' };
     const response = await fetch(url, { ...init, headers, signal: null });
     const text = await response.text();
-    if (response.status >= 500) throw new Error(`The server failed on ${url}: ${text}`);
+    if (response.status >= 500 && !(mayFail && response.status === 503))
+      throw new Error(`The server failed on ${url}: ${text}`);
     if (response.ok && url.endsWith('/commands')) {
       ledger.noteVerdicts(JSON.parse(String(init.body)).commands, JSON.parse(text).verdicts);
     }

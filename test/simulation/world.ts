@@ -14,7 +14,7 @@ export type SimulatedServer = Awaited<ReturnType<typeof startSimulatedServer>>;
 export type World = Awaited<ReturnType<typeof createWorld>>;
 
 export async function startSimulatedServer() {
-  const server = await startTestServer();
+  const server = await startTestServer({ env: { LOG_LEVEL: 'error' } });
   const markers = new EventEmitter();
   const listener = { onMessage: () => markers.emit('heard'), onReconnect() {} };
   const listen = () => server.context.notifications.listen(MARKER_CHANNEL, listener);
