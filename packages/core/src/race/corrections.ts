@@ -1,13 +1,9 @@
 import type { Recorder, RecordKind } from '../plan/types';
 import type { PlanChange } from '../sync/commands';
-import { isSameRecorder, mayCorrect, timeOf, type TimeRecord } from '../sync/records';
+import { isSameRecorder, kindOf, mayCorrect, timeOf, type TimeRecord } from '../sync/records';
 import { toEpochMs } from '../time/instant';
 import type { Instant } from '../time/types';
 import type { RaceRow } from './progress';
-
-export function kindOf(record: TimeRecord): RecordKind {
-  return 'arrived_at' in record ? 'arrival' : 'departure';
-}
 
 /** The one that counts comes first. */
 export function recordsAt(row: RaceRow, kind: RecordKind): TimeRecord[] {

@@ -1,4 +1,4 @@
-import type { CheckIn, Departure, RaceState, Recorder } from '../plan/types';
+import type { CheckIn, Departure, RaceState, Recorder, RecordKind } from '../plan/types';
 import { MS_PER_MIN, toEpochMs } from '../time/instant';
 import type { Instant } from '../time/types';
 
@@ -25,6 +25,10 @@ export function mayCorrect(recorder: Recorder, enteredBy: Recorder | null): bool
 
 export function recordsOf(race: Pick<RaceState, 'check_ins' | 'departures'>): TimeRecord[] {
   return [...race.check_ins, ...race.departures];
+}
+
+export function kindOf(record: TimeRecord): RecordKind {
+  return 'arrived_at' in record ? 'arrival' : 'departure';
 }
 
 export function timeOf(record: TimeRecord): Instant {

@@ -1,7 +1,7 @@
 import { contentOf } from '../plan/create';
 import type { Plan } from '../plan/types';
 import type { Command, CommandStamp } from './commands';
-import { countingArrival, countingDeparture, timeOf, type TimeRecord } from './records';
+import { countingArrival, countingDeparture, kindOf, timeOf, type TimeRecord } from './records';
 import type { Refusal } from './verdicts';
 
 /** Commands that the server refused for one cause, and that the user decides on together. */
@@ -75,7 +75,7 @@ function recording(record: TimeRecord, stamp: CommandStamp): Command {
     issued_at: record.recorded_at,
     issued_offline: record.created_offline,
     type: 'record.add',
-    kind: 'arrived_at' in record ? 'arrival' : 'departure',
+    kind: kindOf(record),
     station_id: record.station_id,
     at: timeOf(record),
     source: record.source,

@@ -1,14 +1,8 @@
 import { formatPlanClock } from '@pace/core/plan/table';
-import {
-  keepOnlyRecord,
-  kindOf,
-  moveRecord,
-  recordsAt,
-  removeRecord,
-} from '@pace/core/race/corrections';
+import { keepOnlyRecord, moveRecord, recordsAt, removeRecord } from '@pace/core/race/corrections';
 import type { RaceRow } from '@pace/core/race/progress';
 import type { PlanChange } from '@pace/core/sync/commands';
-import { mayCorrect, timeOf, type TimeRecord } from '@pace/core/sync/records';
+import { kindOf, mayCorrect, timeOf, type TimeRecord } from '@pace/core/sync/records';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { ErrorNotice, Notice } from '../../components/Notice';
