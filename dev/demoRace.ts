@@ -78,7 +78,13 @@ export function demoRace(data: CourseData, now: Instant): DemoRace {
   const finishMin = checkIns.at(-1)?.elapsedMin ?? 0;
   const start: PlanChange = { type: 'race.start', started_at: startAt, gun_at: startAt };
   return {
-    beforeStart: { runner_name: 'Demo runner', plan, tag: '0', history: data.course.history },
+    beforeStart: {
+      runner_name: 'Demo runner',
+      plan,
+      tag: '0',
+      history: data.course.history,
+      history_tag: data.course.revision,
+    },
     startAt,
     finishMin,
     events: [

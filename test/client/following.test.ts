@@ -1,3 +1,4 @@
+import { createSocketLiveFeed } from '@pace/client/following/socketLiveFeed';
 import type { Plan } from '@pace/core/plan/types';
 import type { PlanChange } from '@pace/core/sync/commands';
 import { describe, expect, test } from 'vitest';
@@ -40,6 +41,33 @@ describe('a dashboard', () => {
 
     away.device.network.setConnected(true);
     await expect.poll(away.plan).toEqual(changed);
+  });
+
+  test('is sent no part twice, and mends a lost message by connecting afresh', async () => {
+    const shared = await sharePlan(fixture.user, start());
+    const { platform, clock } = createFollowerDevice(fixture.server.url);
+    const texts: string[] = [];
+    const liveFeed = createSocketLiveFeed({
+      ...platform,
+      openSocket: (url, events) =>
+        platform.openSocket(url, {
+          ...events,
+          onMessage(text) {
+            const isLost = texts.push(text) === 2;
+            if (!isLost) events.onMessage(text);
+          },
+        }),
+    });
+    const { value } = openFollowerApp({ ...platform, liveFeed }).showDashboard(shared.code);
+    await expect.poll(() => value()?.connection).toBe('live');
+
+    await shared.change(arrive(1, 185));
+    await expect.poll(() => texts).toHaveLength(2);
+    const plan = await shared.change(arrive(2, 480));
+    await expect.poll(() => value()?.view.plan).toEqual(plan);
+    clock.advance(5000);
+    await expect.poll(() => value()?.connection).toBe('live');
+    expect([texts[0], texts.at(-1)].join()).not.toMatch(/"plan"|"history"/);
   });
 
   test('reopens with no signal and no SQLite on the last known state', async () => {

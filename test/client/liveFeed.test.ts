@@ -17,7 +17,13 @@ async function openDashboard(socket: 'working' | 'blocked' | 'silent') {
   const { clock, network, platform } = createFollowerDevice('');
   network.intercept(() => Promise.reject(new TypeError('There is no server')));
   const feed = createLocalLiveFeed({ nowMs: () => clock.nowMs() + SERVER_LEAD_MS });
-  feed.share(CODE, { runner_name: 'Zoë', plan: makeLivePlan(), tag: '0', history: null });
+  feed.share(CODE, {
+    runner_name: 'Zoë',
+    plan: makeLivePlan(),
+    tag: '0',
+    history: null,
+    history_tag: '',
+  });
   const line = { socket, pollCount: 0, replyDelay: Promise.resolve() };
   const liveFeed: LiveFeed = {
     async read(access) {

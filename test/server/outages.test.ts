@@ -1,10 +1,14 @@
 import { notify } from '@pace/server/database/notifications';
+import { RECHECK_INTERVAL_MS } from '@pace/server/shares/hub';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { arrive, start as startRace } from '../support/commands';
 import { createScratchDatabase } from '../support/database';
 import { tablesHolding } from '../support/dumpDatabase';
+import { createFollowerDevice, openFollowerApp } from '../support/followerApp';
 import { openInbox } from '../support/inbox';
 import { startTestServer, type TestServer, type TestServerOptions } from '../support/server';
+import { sharePlan } from '../support/sharing';
 import { proxyDatabase, startTcpProxy } from '../support/tcpProxy';
 
 async function scratchDatabaseUrl() {
@@ -54,6 +58,36 @@ test('rides out a restart of PostgreSQL', async () => {
   await expect.poll(() => listener.onMessage).toHaveBeenCalledWith('heard');
   const newcomer = await server.signUp();
   expect((await server.inbox.next(newcomer.email)).code).toMatch(/^\d{8}$/);
+});
+
+test('a dashboard is hung up on while PostgreSQL is away, and catches up when it is back', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'], shouldAdvanceTime: true });
+  onTestFinished(() => void vi.useRealTimers());
+  const healthy = await start();
+  const proxy = await proxyDatabase(healthy.databaseUrl);
+  onTestFinished(proxy.cut);
+  const cutOff = await start({ databaseUrl: proxy.url, env: { LOG_LEVEL: 'silent' } });
+  const shared = await sharePlan(await healthy.signUp(), startRace());
+  const { platform, clock } = createFollowerDevice(cutOff.url);
+  const { value } = openFollowerApp(platform).showDashboard(shared.code);
+  const connectionAfter = (passTime: () => unknown) => () => {
+    passTime();
+    return value()?.connection;
+  };
+  await expect.poll(() => value()?.connection).toBe('live');
+
+  await proxy.cut();
+  const missed = await shared.change(arrive(1, 185));
+  await expect
+    .poll(connectionAfter(() => vi.advanceTimersByTime(RECHECK_INTERVAL_MS)))
+    .toBe('offline');
+  expect(value()?.view.plan).toEqual(shared.plan);
+
+  await proxy.restore();
+  await expect.poll(connectionAfter(() => clock.advance(500))).toBe('live');
+  expect(value()?.view.plan).toEqual(missed);
+  const next = await shared.change(arrive(2, 480));
+  await expect.poll(() => value()?.view.plan).toEqual(next);
 });
 
 test('gives up on connections that fall silent, and carries on with new ones', async () => {

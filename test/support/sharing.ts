@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import type { Plan } from '@pace/core/plan/types';
-import type { FeedMessage, LinkKind } from '@pace/core/sharing/types';
+import type { FollowerView, LinkKind } from '@pace/core/sharing/types';
+import { completeMessage, type WireMessage } from '@pace/core/sharing/wire';
 import type { PlanChange } from '@pace/core/sync/commands';
 import { onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
@@ -36,12 +37,22 @@ export async function sharePlan(user: TestUser, ...changes: PlanChange[]) {
 /** A bare socket that keeps what it is sent. It resolves with the first message. */
 export async function openStream(url: string, { secret = '', headers = {} } = {}) {
   const socket = new WebSocket(url.replace('http', 'ws'), { headers });
-  const messages: FeedMessage[] = [];
+  const messages: WireMessage[] = [];
   socket.on('open', () => secret && socket.send(secret));
   socket.on('message', (data) => messages.push(JSON.parse(String(data))));
   onTestFinished(() => socket.terminate());
   const closed = once(socket, 'close');
   await once(socket, 'message');
-  const view = () => messages.findLast((message) => message.type === 'view')?.view;
-  return { socket, messages, closed, view };
+
+  /** Every view that it has been told, made whole. */
+  function views() {
+    const told: FollowerView[] = [];
+    for (const message of messages) {
+      const whole = completeMessage(message, told.at(-1) ?? null);
+      if (!whole) throw new Error('A message does not fit those before it.');
+      if (whole.type === 'view') told.push(whole.view);
+    }
+    return told;
+  }
+  return { socket, messages, closed, views, view: () => views().at(-1) };
 }

@@ -2,6 +2,7 @@ import type { Tokens } from '@pace/core/account/types';
 import { MS_PER_DAY, MS_PER_MIN } from '@pace/core/time/instant';
 import type { User } from '../context';
 import type { Database } from '../database/database';
+import { PREPARED } from '../database/prepared';
 import { createSecret, digest } from '../secrets';
 
 export const ACCESS_TOKEN_LIFE_MS = 60 * MS_PER_MIN;
@@ -69,6 +70,7 @@ export async function findByAccessToken(
   const user = await selectHolder(db)
     .where('access_hash', '=', digest(credential.token))
     .where('access_expires_at', '>', now)
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   return ifIntended(user, credential);
 }

@@ -2,6 +2,7 @@ import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { SetupError } from '../settings';
 import { migrate } from './migrations';
+import { withPreparedStatements } from './prepared';
 import type { Tables } from './tables';
 
 /** A transaction is one too. */
@@ -20,6 +21,8 @@ function createPool(url: string, size: number): pg.Pool {
     connectionString: url,
     max: size,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // A new connection costs several check-ins' time, and has to prepare its statements again.
+    idleTimeoutMillis: 5 * 60_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     types,
@@ -47,7 +50,9 @@ export async function openDatabase(
   poolSize = 2,
 ): Promise<{ db: Database; pool: pg.Pool }> {
   const pool = createPool(url, poolSize);
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
+  });
   try {
     await checkConnection(pool);
     await migrate(db);

@@ -4,6 +4,7 @@ import type { LinkKind } from '@pace/core/sharing/types';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
+import { PREPARED } from '../database/prepared';
 import { ApiError } from '../http/errors';
 import { LINK_TABLES } from './tables';
 
@@ -44,7 +45,7 @@ async function findLink(
       NOT (revoked OR deleted) AS stands,
       EXISTS (SELECT FROM follows WHERE id = ${followId} AND share_id = link.id) AS "hasJoined"
     FROM ${sql.table(LINK_TABLES[kind])} link JOIN plans ON plans.id = plan_id
-    WHERE code = ${token}`.execute(db);
+    WHERE code = ${token} ${PREPARED}`.execute(db);
   return rows[0];
 }
 

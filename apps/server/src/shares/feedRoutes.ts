@@ -1,12 +1,13 @@
+import type { WebSocket } from '@fastify/websocket';
 import { idSchema } from '@pace/core/plan/schemas';
 import { CREW_SECRET_HEADER } from '@pace/core/sharing/protocol';
-import type { ViewMessage } from '@pace/core/sharing/types';
+import type { WireMessage } from '@pace/core/sharing/wire';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { WebSocket } from 'ws';
-import { object } from 'yup';
+import { object, string } from 'yup';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/errors';
 import { parseInput } from '../http/input';
+import { onCredential } from '../http/sockets';
 import { notShared, type Gate, type Grant } from './access';
 import { dismiss } from './followerSocket';
 import { openHub } from './hub';
@@ -14,53 +15,60 @@ import { loadSharedPlan } from './views';
 
 type ByCode = { Params: { code: string } };
 
-const SECRET_WAIT_MS = 10_000;
-const querySchema = object({ follow: idSchema.optional() });
+const followSchema = object({ follow: idSchema.optional() });
+const heldSchema = object({
+  tag: string().matches(/^\d+$/),
+  history_tag: string().matches(/^\w*$/),
+});
 
 export async function feedRoutes(
   app: FastifyInstance,
   context: ServerContext,
   gate: Gate,
 ): Promise<void> {
+  const { db, clock, log } = context;
   const hub = await openHub(context);
   app.addHook('preClose', async () => hub.close());
 
   async function admitByCode({ params, query, ip }: FastifyRequest<ByCode>): Promise<Grant> {
-    const followId = parseInput(querySchema, query).follow;
+    const followId = parseInput(followSchema, query).follow;
     return gate.admitFollower({ code: params.code, followId, ip });
   }
 
-  async function read(admission: Promise<Grant>): Promise<ViewMessage> {
-    const shared = await loadSharedPlan(context, (await admission).planId);
-    if (!shared) throw notShared();
-    return shared.message;
+  async function read(admission: Promise<Grant>, query: unknown): Promise<WireMessage> {
+    const { planId, linkId } = await admission;
+    const held = parseInput(heldSchema, query);
+    const shared = await loadSharedPlan(db, planId, [held]);
+    if (!shared?.linkIds.includes(linkId)) throw notShared();
+    return { type: 'view', server_time: clock.now().toISOString(), view: shared.viewFor(held) };
   }
 
-  async function stream(socket: WebSocket, admission: Promise<Grant>): Promise<void> {
+  async function stream(
+    socket: WebSocket,
+    admission: Promise<Grant>,
+    query: unknown,
+  ): Promise<void> {
     try {
-      hub.add(socket, await admission);
+      hub.add(socket, await admission, parseInput(heldSchema, query));
     } catch (err) {
       const code = err instanceof ApiError && err.code;
       if (code === 'not_shared' || code === 'throttled') return dismiss(socket, code);
-      if (!code) context.log.warn({ err }, 'A follower could not be admitted');
+      if (!code) log.warn({ err }, 'A follower could not be admitted');
       socket.terminate();
     }
   }
 
-  app.get<ByCode>('/shares/:code', (request) => read(admitByCode(request)));
+  app.get<ByCode>('/shares/:code', (request) => read(admitByCode(request), request.query));
 
   app.get<ByCode>('/shares/:code/stream', { websocket: true }, (socket, request) =>
-    stream(socket, admitByCode(request)),
+    stream(socket, admitByCode(request), request.query),
   );
 
-  app.get('/crew-link', ({ headers }) => read(gate.admitCrew(headers[CREW_SECRET_HEADER])));
+  app.get('/crew-link', ({ headers, query }) =>
+    read(gate.admitCrew(headers[CREW_SECRET_HEADER]), query),
+  );
 
-  app.get('/crew-link/stream', { websocket: true }, (socket) => {
-    const impatience = setTimeout(() => socket.terminate(), SECRET_WAIT_MS);
-    socket.once('close', () => clearTimeout(impatience));
-    socket.once('message', (secret) => {
-      clearTimeout(impatience);
-      void stream(socket, gate.admitCrew(secret));
-    });
-  });
+  app.get('/crew-link/stream', { websocket: true }, (socket, { query }) =>
+    onCredential(socket, (secret) => void stream(socket, gate.admitCrew(secret), query)),
+  );
 }

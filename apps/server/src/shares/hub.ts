@@ -1,13 +1,16 @@
-import type { WebSocket } from 'ws';
+import type { WebSocket } from '@fastify/websocket';
+import type { HeldTags, Stamp } from '@pace/core/sharing/wire';
 import type { ServerContext } from '../context';
-import { listenForPlanChanges } from '../sync/planChanges';
+import { listenForPlanChanges, type ChangedPlan } from '../sync/planChanges';
 import type { Grant } from './access';
 import { dismiss, encodeMessage, keepAlive, sendOrDrop } from './followerSocket';
 import { listenForRevocations } from './revocations';
 import { loadSharedPlan, loadStandings, type Standing } from './views';
 import { createWorkQueue } from './workQueue';
 
-const RECHECK_INTERVAL_MS = 3_000;
+export const RECHECK_INTERVAL_MS = 3_000;
+/** A check-in that arrives during a re-check waits for one batch at most. */
+const PLANS_PER_RECHECK_BATCH = 200;
 /** A crowd that reconnects at once must leave database connections for check-ins. */
 const CONCURRENT_LOADS = 3;
 /** Heartbeats promise that the view is current, which cannot be said without the database. */
@@ -16,91 +19,113 @@ const FAILED_RECHECKS_BEFORE_HANGING_UP = 5;
 interface Watcher {
   socket: WebSocket;
   linkId: string;
-  /** The stamp of the last view that it was sent. */
-  stamp: string | null;
+  /** What it came with, and then what it was last sent. */
+  held: Partial<Stamp>;
 }
 
 /** The dashboards that are open on this process. */
 export interface Hub {
-  /** Sends the view now and with every change, until the socket closes or its link is revoked. */
-  add(socket: WebSocket, grant: Grant): void;
+  /** Keeps the socket's view current from now on, until it closes or its link is revoked. */
+  add(socket: WebSocket, grant: Grant, held: HeldTags): void;
   close(): void;
 }
 
-function stampOf({ tag, runnerName }: Standing): string {
-  return `${tag} ${runnerName}`;
+function isUpToDate({ linkId, held }: Watcher, standing: Standing | undefined): boolean {
+  return (
+    standing !== undefined &&
+    standing.linkIds.includes(linkId) &&
+    held.tag === standing.tag &&
+    held.history_tag === standing.history_tag &&
+    held.runner_name === standing.runner_name
+  );
 }
 
-function isUpToDate({ linkId, stamp }: Watcher, standing: Standing | undefined): boolean {
-  return standing !== undefined && standing.linkIds.includes(linkId) && stamp === stampOf(standing);
-}
-
-export async function openHub(context: ServerContext): Promise<Hub> {
-  const { db, clock, log, notifications } = context;
+export async function openHub({ db, clock, log, notifications }: ServerContext): Promise<Hub> {
   const watchersByPlan = new Map<string, Set<Watcher>>();
+  const watchersOf = (planId: string): Watcher[] => [...(watchersByPlan.get(planId) ?? [])];
+  const loads = createWorkQueue(CONCURRENT_LOADS, (planId) =>
+    sendViews(planId).catch((err) => log.warn({ err }, 'A shared plan could not be loaded')),
+  );
   let failedRecheckCount = 0;
 
-  async function bringUpToDate(planId: string): Promise<void> {
+  async function sendViews(planId: string): Promise<void> {
     // Taken before the load, which would not know a link that is made meanwhile.
-    const watchers = [...(watchersByPlan.get(planId) ?? [])];
+    const watchers = watchersOf(planId);
     if (watchers.length === 0) return;
-    const shared = await loadSharedPlan(context, planId);
-    let encoded: Buffer | undefined;
+    const shared = await loadSharedPlan(
+      db,
+      planId,
+      watchers.map(({ held }) => held),
+    );
+    const server_time = clock.now().toISOString();
     for (const watcher of watchers) {
       if (!shared?.linkIds.includes(watcher.linkId)) dismiss(watcher.socket, 'not_shared');
       else if (!isUpToDate(watcher, shared)) {
-        watcher.stamp = stampOf(shared);
-        sendOrDrop(watcher.socket, (encoded ??= encodeMessage(shared.message)));
+        const view = shared.viewFor(watcher.held);
+        const { plan, history, ...stamp } = view;
+        watcher.held = stamp;
+        sendOrDrop(watcher.socket, encodeMessage({ type: 'view', server_time, view }));
       }
     }
   }
 
-  const refresh = createWorkQueue(CONCURRENT_LOADS, (planId) =>
-    bringUpToDate(planId).catch((err) => log.warn({ err }, 'A shared plan could not be loaded')),
-  );
+  function relay({ id, tag, patch, link_ids }: ChangedPlan): void {
+    const watchers = watchersOf(id);
+    if (watchers.length === 0) return;
+    // A load under way may have read the state before this one, and would send it after the patch.
+    if (!patch || !tag || loads.has(id)) return loads.ask(id);
+    const server_time = clock.now().toISOString();
+    const encoded = encodeMessage({ type: 'patch', server_time, tag, patch });
+    const fitting = watchers.filter(
+      ({ linkId, held }) => link_ids.includes(linkId) && held.tag === patch.from_tag,
+    );
+    for (const watcher of fitting) {
+      watcher.held = { ...watcher.held, tag };
+      sendOrDrop(watcher.socket, encoded);
+    }
+    if (fitting.length < watchers.length) loads.ask(id);
+  }
 
   /** Makes up for lost notifications and failed loads, and finds deleted accounts. */
-  async function refreshOutdated(): Promise<void> {
-    if (watchersByPlan.size === 0) return;
-    const standings = await loadStandings(db, [...watchersByPlan.keys()]);
-    const standingByPlan = new Map(standings.map((standing) => [standing.planId, standing]));
-    for (const [planId, watchers] of watchersByPlan) {
-      const standing = standingByPlan.get(planId);
-      if ([...watchers].some((watcher) => !isUpToDate(watcher, standing))) refresh(planId);
+  async function loadOutdated(): Promise<void> {
+    const unchecked = [...watchersByPlan.keys()];
+    while (unchecked.length > 0) {
+      const planIds = unchecked.splice(0, PLANS_PER_RECHECK_BATCH);
+      const standings = await loadStandings(db, planIds);
+      const standingByPlan = new Map(standings.map((standing) => [standing.planId, standing]));
+      for (const planId of planIds) {
+        const standing = standingByPlan.get(planId);
+        if (watchersOf(planId).some((watcher) => !isUpToDate(watcher, standing))) loads.ask(planId);
+      }
     }
   }
 
   function onRecheckFailed(err: unknown): void {
     log.warn({ err }, 'Shared plans could not be checked');
     if (++failedRecheckCount < FAILED_RECHECKS_BEFORE_HANGING_UP) return;
-    for (const watchers of watchersByPlan.values()) {
-      for (const { socket } of watchers) socket.terminate();
-    }
+    for (const { socket } of [...watchersByPlan.keys()].flatMap(watchersOf)) socket.terminate();
   }
 
   function recheck(): void {
-    refreshOutdated().then(() => (failedRecheckCount = 0), onRecheckFailed);
+    loadOutdated().then(() => (failedRecheckCount = 0), onRecheckFailed);
   }
 
-  await listenForPlanChanges(notifications, {
-    onChange: ({ id }) => refresh(id),
-    onReconnect: recheck,
-  });
-  await listenForRevocations(notifications, refresh);
+  await listenForPlanChanges(notifications, { onChange: relay, onReconnect: recheck });
+  await listenForRevocations(notifications, loads.ask);
   const recheckTimer = setInterval(recheck, RECHECK_INTERVAL_MS);
 
   return {
-    add(socket, { planId, linkId }) {
+    add(socket, { planId, linkId }, held) {
       if (socket.readyState !== socket.OPEN) return;
-      const watcher: Watcher = { socket, linkId, stamp: null };
+      const watcher: Watcher = { socket, linkId, held };
       const watchers = watchersByPlan.get(planId) ?? new Set();
       watchersByPlan.set(planId, watchers.add(watcher));
       socket.once('close', () => {
         watchers.delete(watcher);
         if (watchers.size === 0) watchersByPlan.delete(planId);
       });
-      keepAlive(socket, clock);
-      refresh(planId);
+      keepAlive(socket, clock, () => watcher.held);
+      loads.ask(planId);
     },
     close() {
       clearInterval(recheckTimer);

@@ -1,5 +1,4 @@
 import { randomInt } from 'node:crypto';
-import { idSchema } from '@pace/core/plan/schemas';
 import { TOKEN_ALPHABET, TOKEN_LENGTHS } from '@pace/core/sharing/links';
 import type { Follower, LinkKind, PlanLinks } from '@pace/core/sharing/types';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -9,10 +8,10 @@ import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
 import { ApiError } from '../http/errors';
 import { parseInput } from '../http/input';
+import { planParamsSchema } from '../sync/routes';
 import { announceRevocation } from './revocations';
 import { LINK_TABLES } from './tables';
 
-const planSchema = object({ planId: idSchema });
 const kindSchema = object({ kind: string<LinkKind>().required().oneOf(['follow', 'crew']) });
 
 function randomToken(kind: LinkKind): string {
@@ -67,7 +66,7 @@ export function ownerRoutes(app: FastifyInstance, { db, requireUser }: ServerCon
     const plan = await db
       .selectFrom('plans')
       .select('id')
-      .where('id', '=', parseInput(planSchema, request.params).planId)
+      .where('id', '=', parseInput(planParamsSchema, request.params).planId)
       .where('owner_id', '=', user.id)
       .where('deleted', '=', false)
       .executeTakeFirst();

@@ -1,60 +1,58 @@
 import type { CourseHistory } from '@pace/core/forecast/types';
-import type { ViewMessage } from '@pace/core/sharing/types';
+import { trimView, type HeldTags, type Stamp, type TrimmedView } from '@pace/core/sharing/wire';
 import { sql } from 'kysely';
-import type { ServerContext } from '../context';
 import type { Database } from '../database/database';
-import { loadPlan } from '../sync/loadPlan';
+import { PREPARED } from '../database/prepared';
+import { PLAN_ROWS, toStoredPlan, type PlanRows } from '../sync/loadPlan';
+import { standingLinkIds } from './standingLinks';
 
 /** Enough of a shared plan to tell whether its followers are up to date, and still welcome. */
-export interface Standing {
+export interface Standing extends Stamp {
   planId: string;
-  tag: string;
-  runnerName: string;
   linkIds: string[];
 }
 
 export interface SharedPlan extends Standing {
-  message: ViewMessage;
+  /** Only for a follower whose tags the plan was loaded for. */
+  viewFor(held: HeldTags): TrimmedView;
 }
 
-function selectStandings(db: Database) {
-  return db
-    .selectFrom('plans')
-    .innerJoin('profiles', 'profiles.id', 'plans.owner_id')
-    .where('deleted', '=', false)
-    .select([
-      'plans.id as planId',
-      sql<string>`tag::text`.as('tag'),
-      'display_name as runnerName',
-      sql<string[]>`ARRAY(
-        SELECT id FROM shares WHERE plan_id = plans.id AND NOT revoked UNION ALL
-        SELECT id FROM crew_links WHERE plan_id = plans.id AND NOT revoked
-      )`.as('linkIds'),
-    ]);
-}
+const STANDINGS = sql`
+  SELECT plans.id AS "planId", tag::text, coalesce(revision, '') AS history_tag,
+    coalesce(nullif(display_name, ''), 'Your runner') AS runner_name,
+    ${standingLinkIds(sql.ref('plans.id'))} AS "linkIds"
+  FROM plans JOIN profiles ON profiles.id = owner_id LEFT JOIN courses ON courses.id = course_id
+  WHERE NOT deleted`;
 
 /** Leaves out the plans that are gone. */
-export function loadStandings(db: Database, planIds: string[]): Promise<Standing[]> {
-  return selectStandings(db)
-    .where('plans.id', '=', sql<string>`ANY (${planIds})`)
-    .execute();
+export async function loadStandings(db: Database, planIds: string[]): Promise<Standing[]> {
+  const { rows } = await sql<Standing>`${STANDINGS} AND plans.id = ANY (${planIds})`.execute(db);
+  return rows;
 }
 
+/** Reads only the parts that one of the followers lacks, in one snapshot with the links. */
 export async function loadSharedPlan(
-  { db, clock }: Pick<ServerContext, 'db' | 'clock'>,
+  db: Database,
   planId: string,
+  followers: HeldTags[],
 ): Promise<SharedPlan | null> {
-  const history = sql<CourseHistory | null>`(SELECT history FROM courses WHERE id = course_id)`;
-  const [tagged, row] = await Promise.all([
-    loadPlan(db, planId),
-    selectStandings(db)
-      .select(history.as('history'))
-      .where('plans.id', '=', planId)
-      .executeTakeFirst(),
-  ]);
-  if (!tagged || !row) return null;
-  const view = { ...tagged, runner_name: row.runnerName || 'Your runner', history: row.history };
-  const message: ViewMessage = { type: 'view', server_time: clock.now().toISOString(), view };
-  // The two queries may straddle a change, so the tag is the one read with the plan.
-  return { ...row, tag: tagged.tag, message };
+  const allHold = (part: keyof HeldTags) =>
+    sql`${sql.id('standing', part)} = ALL (${followers.map((held) => held[part] ?? null)})`;
+  const { rows } = await sql<
+    Standing & { planRows: PlanRows | null; history: CourseHistory | null }
+  >`
+    SELECT "planId", "linkIds", standing.tag, history_tag, runner_name,
+      CASE WHEN ${allHold('tag')} THEN NULL ELSE ${PLAN_ROWS} END AS "planRows",
+      CASE WHEN ${allHold('history_tag')} THEN NULL
+        ELSE (SELECT history FROM courses WHERE id = course_id) END AS history
+    FROM (${STANDINGS}) standing JOIN plans ON plans.id = "planId"
+    WHERE plans.id = ${planId} ${PREPARED}`.execute(db);
+  if (!rows[0]) return null;
+  const { planRows, history, ...standing } = rows[0];
+  const { tag, history_tag, runner_name } = standing;
+  const plan = planRows ? toStoredPlan(planRows).plan : undefined;
+  return {
+    ...standing,
+    viewFor: (held) => trimView({ runner_name, tag, plan, history_tag, history }, held),
+  };
 }

@@ -1,3 +1,9 @@
+export interface WorkQueue {
+  ask(key: string): void;
+  /** Whether the key is waiting or running. */
+  has(key: string): boolean;
+}
+
 /**
  * Runs `work` for each key that is asked for, a few at a time and never two for one key. Requests
  * for a key that is already waiting merge into one run. `work` must not reject.
@@ -5,7 +11,7 @@
 export function createWorkQueue(
   concurrency: number,
   work: (key: string) => Promise<void>,
-): (key: string) => void {
+): WorkQueue {
   const waiting = new Set<string>();
   const running = new Set<string>();
 
@@ -22,8 +28,11 @@ export function createWorkQueue(
     }
   }
 
-  return (key) => {
-    waiting.add(key);
-    startWhatFits();
+  return {
+    ask(key) {
+      waiting.add(key);
+      startWhatFits();
+    },
+    has: (key) => waiting.has(key) || running.has(key),
   };
 }

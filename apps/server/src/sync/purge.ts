@@ -1,7 +1,7 @@
-import { MIN_PER_DAY, MS_PER_MIN } from '@pace/core/time/instant';
+import { MS_PER_DAY } from '@pace/core/time/instant';
 import type { Database } from '../database/database';
 
-const KEEP_DELETED_MS = 30 * MIN_PER_DAY * MS_PER_MIN;
+const KEEP_DELETED_MS = 30 * MS_PER_DAY;
 
 /** Nothing updates a deleted plan, so `updated_at` is when it was deleted. */
 export async function purgeDeletedPlans(db: Database, now: Date): Promise<void> {

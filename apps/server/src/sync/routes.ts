@@ -14,7 +14,7 @@ import { runCommands } from './runCommands';
 import { loadDigest, loadVersions } from './tags';
 import { dropExpiredTickets } from './tickets';
 
-const planParamsSchema = object({ planId: idSchema });
+export const planParamsSchema = object({ planId: idSchema });
 
 async function pull(db: Database, ownerId: string, known: PlanVersion[]): Promise<PullReply> {
   const planIds = known.map(({ id }) => id);

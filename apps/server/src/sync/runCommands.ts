@@ -6,9 +6,10 @@ import type { PushReply } from '@pace/core/sync/protocol';
 import { refused, type Refusal, type Verdict } from '@pace/core/sync/verdicts';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
-import { lockPlan, type StoredPlan } from './loadPlan';
-import { announcePlanChange } from './planChanges';
-import { planWrites, writeTogether, type Write } from './planWrites';
+import { PREPARED } from '../database/prepared';
+import { PLAN_ROWS, toStoredPlan, type PlanRows, type StoredPlan } from './loadPlan';
+import { announcementOf } from './planChanges';
+import { insertRows, planWrites, writeTogether, type Write } from './planWrites';
 import { createTag } from './tags';
 
 /** The caller vouches that the recorder may act for the owner on this plan. */
@@ -21,39 +22,52 @@ export interface Push {
 
 type VerdictsById = Record<string, Verdict | undefined>;
 
-/** An account's commands run one transaction at a time, which keeps it to one live plan. */
-async function lockOwner(trx: Database, ownerId: string): Promise<boolean> {
-  const row = await trx
-    .selectFrom('profiles')
-    .select('id')
-    .where('id', '=', ownerId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  return row !== undefined;
+interface Circumstances {
+  /** Even of a plan that is deleted, or somebody else's. */
+  planRows: PlanRows | null;
+  receipts: VerdictsById;
+  isAnotherLive: boolean;
+  now: Date;
 }
 
-function loadCircumstances(trx: Database, { ownerId, planId }: Push, commands: Command[]) {
-  const receipts = sql<VerdictsById>`(
-    SELECT coalesce(json_object_agg(command_id, verdict), '{}') FROM command_receipts
-    WHERE owner_id = ${ownerId} AND plan_id = ${planId}
-      AND command_id = ANY (${commands.map(({ id }) => id)})
-  )`;
-  const isAnotherLive = sql<boolean>`
-    EXISTS (SELECT FROM plans WHERE owner_id = ${ownerId} AND status = 'live' AND id <> ${planId})`;
-  const now = sql<Date>`clock_timestamp()`;
-  return trx
-    .selectNoFrom([receipts.as('receipts'), isAnotherLive.as('isAnotherLive'), now.as('now')])
-    .executeTakeFirstOrThrow();
+/** An account's commands run one transaction at a time, which keeps it to one live plan. */
+async function lockOwner(trx: Database, ownerId: string): Promise<void> {
+  await sql`SELECT FROM profiles WHERE id = ${ownerId} FOR NO KEY UPDATE ${PREPARED}`.execute(trx);
+}
+
+/**
+ * Finds nothing for a deleted account. It cannot join the owner's lock in one statement, which
+ * would read from before its wait. Its own lock keeps the purge off the plan.
+ */
+async function loadCircumstances(
+  trx: Database,
+  { ownerId, planId }: Push,
+  commands: Command[],
+): Promise<Circumstances | undefined> {
+  const { rows } = await sql<Circumstances>`
+    SELECT
+      (SELECT ${PLAN_ROWS} FROM plans WHERE id = ${planId} FOR NO KEY UPDATE) AS "planRows",
+      (
+        SELECT coalesce(json_object_agg(command_id, verdict), '{}') FROM command_receipts
+        WHERE owner_id = profiles.id AND plan_id = ${planId}
+          AND command_id = ANY (${commands.map(({ id }) => id)})
+      ) AS receipts,
+      EXISTS (
+        SELECT FROM plans WHERE owner_id = profiles.id AND status = 'live' AND id <> ${planId}
+      ) AS "isAnotherLive",
+      clock_timestamp() AS now
+    FROM profiles WHERE id = ${ownerId} ${PREPARED}`.execute(trx);
+  return rows[0];
 }
 
 /** A held command gets no receipt, so that it is judged afresh. */
-function receiptWrites(trx: Database, { ownerId, planId }: Push, verdicts: VerdictsById): Write[] {
+function receiptWrites({ ownerId, planId }: Push, verdicts: VerdictsById): Write[] {
   const rows = Object.entries(verdicts).flatMap(([command_id, verdict]) =>
     verdict && verdict.verdict !== 'held'
       ? { owner_id: ownerId, plan_id: planId, command_id, verdict }
       : [],
   );
-  return rows.length > 0 ? [trx.insertInto('command_receipts').values(rows)] : [];
+  return insertRows('command_receipts', rows);
 }
 
 function retagged({ plan, deleted }: KeptPlan, ownerId: string, now: Date): StoredPlan {
@@ -66,11 +80,12 @@ async function judgeAndStore(
   commands: Command[],
 ): Promise<{ stored: StoredPlan | null; verdicts: VerdictsById }> {
   const { ownerId, recorder } = push;
-  const ownerExists = await lockOwner(trx, ownerId);
-  const before = await lockPlan(trx, push.planId);
-  if (!ownerExists || (before && before.ownerId !== ownerId)) return { stored: null, verdicts: {} };
+  await lockOwner(trx, ownerId);
+  const found = await loadCircumstances(trx, push, commands);
+  const before = found?.planRows ? toStoredPlan(found.planRows) : null;
+  if (!found || (before && before.ownerId !== ownerId)) return { stored: null, verdicts: {} };
 
-  const { receipts, isAnotherLive, now } = await loadCircumstances(trx, push, commands);
+  const { receipts, isAnotherLive, now } = found;
   const fresh = commands.filter(
     ({ id }, index) => !receipts[id] && commands.findIndex((other) => other.id === id) === index,
   );
@@ -78,11 +93,9 @@ async function judgeAndStore(
   const freshVerdicts = Object.fromEntries(fresh.map(({ id }, index) => [id, verdicts[index]]));
   const changed = kept && kept !== before ? retagged(kept, ownerId, now) : null;
 
-  await writeTogether(trx, [
-    ...(changed ? planWrites(trx, before, changed) : []),
-    ...receiptWrites(trx, push, freshVerdicts),
-  ]);
-  if (changed) await announcePlanChange(trx, changed);
+  const writes = receiptWrites(push, freshVerdicts);
+  if (changed) writes.push(...planWrites(trx, before, changed));
+  await writeTogether(trx, writes, changed ? announcementOf(before, changed) : undefined);
   return { stored: changed ?? before, verdicts: { ...receipts, ...freshVerdicts } };
 }
 

@@ -2,12 +2,12 @@ import type { WebSocket } from '@fastify/websocket';
 import { SYNC_HEARTBEAT_MS, type TicketReply } from '@pace/core/sync/protocol';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
+import { onCredential, POLICY_VIOLATION } from '../http/sockets';
 import { listenForPlanChanges } from './planChanges';
 import { loadDigest } from './tags';
 import { issueTicket, redeemTicket } from './tickets';
-import { createWatchers, POLICY_VIOLATION, sendNotice } from './watchers';
+import { createWatchers, sendNotice } from './watchers';
 
-const TICKET_WAIT_MS = 10_000;
 /** An open app reconnects. A phone in a pocket runs no timers, so its radio is left to sleep. */
 const STREAM_LIFE_MS = 10 * 60_000;
 
@@ -43,12 +43,10 @@ export async function syncStreamRoutes(
   });
 
   app.get('/sync/stream', { websocket: true }, (socket) => {
-    let hangUp = setTimeout(() => socket.close(POLICY_VIOLATION), TICKET_WAIT_MS);
-    socket.once('close', () => clearTimeout(hangUp));
-    socket.once('message', (ticket) => {
-      clearTimeout(hangUp);
-      hangUp = setTimeout(() => socket.close(), STREAM_LIFE_MS);
-      admit(socket, String(ticket)).catch((err) => {
+    onCredential(socket, (ticket) => {
+      const hangUp = setTimeout(() => socket.close(), STREAM_LIFE_MS);
+      socket.once('close', () => clearTimeout(hangUp));
+      admit(socket, ticket).catch((err) => {
         log.warn({ err }, 'An open app could not be admitted');
         socket.terminate();
       });

@@ -3,10 +3,9 @@ import type { SyncNotice } from '@pace/core/sync/protocol';
 import { sql } from 'kysely';
 import type { User } from '../context';
 import type { Database } from '../database/database';
+import { POLICY_VIOLATION } from '../http/sockets';
 import type { ChangedPlan } from './planChanges';
 import { digestOf } from './tags';
-
-export const POLICY_VIOLATION = 1008;
 
 /** The open apps that this process tells of changes to their account's plans. */
 export interface Watchers {

@@ -1,12 +1,13 @@
 import { isWellFormed } from '@pace/core/sharing/links';
 import type { ShareLink } from '@pace/core/sharing/types';
-import { atom, type Atom, type createStore, type Getter } from 'jotai/vanilla';
+import { atom, type Atom, type Getter } from 'jotai/vanilla';
 import { sendRequest, type HttpLink } from '../http/request';
 import { keepFresh } from '../keepFresh';
 import { newId } from '../ids';
 import type { Loadable } from '../loadable';
 import type { Platform } from '../platform/platform';
 import type { SessionStore } from '../session/types';
+import type { Store } from '../store';
 import { createFollowCache } from './followCache';
 import type { FeedAccess } from './liveFeed';
 import { createMembership, withoutOtherAccounts, type Caller } from './membership';
@@ -27,7 +28,7 @@ function ifStorageWorks<Value>(work: Promise<Value>): Promise<Value | null> {
 
 export function createFollowingStore(
   platform: FollowingPlatform,
-  store: ReturnType<typeof createStore>,
+  store: Store,
   { sessionAtom, apiFor }: Pick<SessionStore, 'sessionAtom' | 'apiFor'>,
 ): FollowingStore {
   const followsAtom = atom<Loadable<Follow[]>>({ state: 'loading' });

@@ -1,4 +1,4 @@
-import type { FeedMessage, ShareLink } from '@pace/core/sharing/types';
+import type { FeedMessage, FollowerView, ShareLink } from '@pace/core/sharing/types';
 import type { Unsubscribe } from '../platform/device';
 
 export interface FeedAccess extends ShareLink {
@@ -12,9 +12,12 @@ export interface FeedEvents {
   onDown(): void;
 }
 
-/** One shared plan, as the server tells it. Retrying and polling are the caller's business. */
+/**
+ * One shared plan, as the server tells it. Retrying and polling are the caller's business. Views
+ * are always whole; `held` is one that the caller has, whose parts need not travel again.
+ */
 export interface LiveFeed {
   /** Rejects when our server gave no answer. */
-  read(access: FeedAccess): Promise<FeedMessage>;
-  listen(access: FeedAccess, events: FeedEvents): Unsubscribe;
+  read(access: FeedAccess, held?: FollowerView | null): Promise<FeedMessage>;
+  listen(access: FeedAccess, events: FeedEvents, held?: FollowerView | null): Unsubscribe;
 }

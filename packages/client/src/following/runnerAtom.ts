@@ -1,9 +1,10 @@
 import type { FeedMessage, FollowerView } from '@pace/core/sharing/types';
 import { minutesBetween, toEpochMs } from '@pace/core/time/instant';
 import type { Instant } from '@pace/core/time/types';
-import { atom, type Atom, type createStore } from 'jotai/vanilla';
+import { atom, type Atom } from 'jotai/vanilla';
 import type { Loadable } from '../loadable';
 import type { Unsubscribe } from '../platform/device';
+import type { Store } from '../store';
 import type { FeedAccess } from './liveFeed';
 import type { FollowedRunner, Sighting } from './types';
 import { watchFeed, type Connection, type FeedPlatform } from './watchFeed';
@@ -22,7 +23,7 @@ export interface LinkMemory {
 
 export function createRunnerAtom(
   platform: FeedPlatform,
-  store: ReturnType<typeof createStore>,
+  store: Store,
   memory: LinkMemory,
 ): Atom<Loadable<FollowedRunner>> {
   const sightingAtom = atom<Loadable<Sighting>>({ state: 'loading' });
@@ -61,6 +62,7 @@ export function createRunnerAtom(
   function watch(access: FeedAccess): Unsubscribe {
     let isAdmitted = false;
     return watchFeed(platform, access, {
+      heldView: () => lastSighting()?.view ?? null,
       onConnection: (connection) => store.set(connectionAtom, connection),
       onMessage(message) {
         if (message.type === 'view' && !isAdmitted) memory.admit(access);

@@ -1,12 +1,21 @@
 import { CREW_SECRET_HEADER } from '@pace/core/sharing/protocol';
-import type { FeedMessage, ViewMessage } from '@pace/core/sharing/types';
-import { ServerError } from '../http/errors';
+import type { FeedMessage, FollowerView } from '@pace/core/sharing/types';
+import { completeMessage, type WireMessage } from '@pace/core/sharing/wire';
+import { OfflineError, ServerError } from '../http/errors';
 import { sendRequest } from '../http/request';
+import { socketUrl } from '../http/socketUrl';
 import type { ServerLink } from '../platform/platform';
 import type { FeedAccess, LiveFeed } from './liveFeed';
 
-function feedPath({ kind, token, followId }: FeedAccess, suffix: '' | '/stream'): string {
-  return kind === 'crew' ? `/crew-link${suffix}` : `/shares/${token}${suffix}?follow=${followId}`;
+function feedPath(
+  { kind, token, followId }: FeedAccess,
+  suffix: '' | '/stream',
+  held: FollowerView | null,
+): string {
+  const [path, ...query] =
+    kind === 'crew' ? ['/crew-link'] : [`/shares/${token}`, `follow=${followId}`];
+  if (held) query.push(`tag=${held.tag}`, `history_tag=${held.history_tag}`);
+  return `${path}${suffix}${query.length > 0 ? '?' : ''}${query.join('&')}`;
 }
 
 function refusalAsMessage(error: unknown): FeedMessage {
@@ -17,31 +26,48 @@ function refusalAsMessage(error: unknown): FeedMessage {
 
 export function createSocketLiveFeed(link: ServerLink): LiveFeed {
   return {
-    read: (access) =>
-      sendRequest<ViewMessage>(link, {
+    async read(access, held = null) {
+      const reply = await sendRequest<WireMessage>(link, {
         method: 'GET',
-        path: feedPath(access, ''),
+        path: feedPath(access, '', held),
         headers: access.kind === 'crew' ? { [CREW_SECRET_HEADER]: access.token } : {},
-      }).catch(refusalAsMessage),
+      }).catch(refusalAsMessage);
+      const message = completeMessage(reply, held);
+      if (!message) throw new OfflineError();
+      return message;
+    },
 
-    listen(access, events) {
+    listen(access, events, heldAtFirst = null) {
+      let held = heldAtFirst;
       let isWanted = true;
-      const url = link.serverUrl.replace(/^http/, 'ws') + feedPath(access, '/stream');
-      const socket = link.openSocket(url, {
+      const socket = link.openSocket(socketUrl(link.serverUrl, feedPath(access, '/stream', held)), {
         onOpen() {
           if (isWanted && access.kind === 'crew') socket.send(access.token);
         },
         onMessage(text) {
-          if (isWanted) events.onMessage(JSON.parse(text) as FeedMessage);
+          if (!isWanted) return;
+          const message = completeMessage(JSON.parse(text) as WireMessage, held);
+          // One was lost. The next connection names what is really held, and is sent the rest.
+          if (!message) return giveUp();
+          if (message.type === 'view') held = message.view;
+          events.onMessage(message);
         },
         onClose() {
           if (isWanted) events.onDown();
         },
       });
-      return () => {
+
+      function stop(): void {
         isWanted = false;
         socket.close();
-      };
+      }
+
+      function giveUp(): void {
+        stop();
+        events.onDown();
+      }
+
+      return stop;
     },
   };
 }

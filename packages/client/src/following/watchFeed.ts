@@ -1,5 +1,5 @@
 import { HEARTBEAT_INTERVAL_MS } from '@pace/core/sharing/protocol';
-import type { FeedMessage } from '@pace/core/sharing/types';
+import type { FeedMessage, FollowerView } from '@pace/core/sharing/types';
 import type { Unsubscribe } from '../platform/device';
 import type { Platform } from '../platform/platform';
 import { backoffMs, createTimer } from '../sync/timing';
@@ -14,7 +14,8 @@ export type Connection = 'connecting' | 'live' | 'polling' | 'offline';
 
 export type FeedPlatform = Pick<Platform, 'liveFeed' | 'clock' | 'network'>;
 
-interface WatchEvents {
+interface Viewer {
+  heldView(): FollowerView | null;
   onMessage(message: FeedMessage): void;
   onConnection(connection: Connection): void;
 }
@@ -22,7 +23,7 @@ interface WatchEvents {
 function runFeed(
   { liveFeed, clock }: FeedPlatform,
   access: FeedAccess,
-  events: WatchEvents,
+  viewer: Viewer,
 ): Unsubscribe {
   const pollTimer = createTimer(clock, () => void poll());
   const reconnectTimer = createTimer(clock, connect);
@@ -36,18 +37,18 @@ function runFeed(
   function setConnection(next: Connection): void {
     if (stopped || next === connection) return;
     connection = next;
-    events.onConnection(next);
+    viewer.onConnection(next);
   }
 
   function deliver(message: FeedMessage): void {
     if (message.type === 'not_shared') stop();
-    events.onMessage(message);
+    viewer.onMessage(message);
   }
 
   async function poll(): Promise<void> {
     pollTimer.set(POLL_INTERVAL_MS);
     const countBefore = socketMessageCount;
-    const message = await liveFeed.read(access).catch(() => null);
+    const message = await liveFeed.read(access, viewer.heldView()).catch(() => null);
     // A slow reply must not replace what the socket has said since.
     if (stopped || socketMessageCount !== countBefore) return;
     if (!message) return setConnection('offline');
@@ -76,7 +77,11 @@ function runFeed(
   function connect(): void {
     if (stopped) return;
     silenceTimer.set(SILENCE_LIMIT_MS);
-    closeSocket = liveFeed.listen(access, { onMessage: onSocketMessage, onDown: onSocketDown });
+    closeSocket = liveFeed.listen(
+      access,
+      { onMessage: onSocketMessage, onDown: onSocketDown },
+      viewer.heldView(),
+    );
   }
 
   function stop(): void {
@@ -91,16 +96,12 @@ function runFeed(
 }
 
 /** Keeps one link's news coming, by socket or else by polling, until it is revoked or stopped. */
-export function watchFeed(
-  platform: FeedPlatform,
-  access: FeedAccess,
-  events: WatchEvents,
-): Unsubscribe {
-  let stopRun = runFeed(platform, access, events);
+export function watchFeed(platform: FeedPlatform, access: FeedAccess, viewer: Viewer): Unsubscribe {
+  let stopRun = runFeed(platform, access, viewer);
   const stopWaitingForChances = platform.network.onChance(() => {
     stopRun();
-    events.onConnection('connecting');
-    stopRun = runFeed(platform, access, events);
+    viewer.onConnection('connecting');
+    stopRun = runFeed(platform, access, viewer);
   });
   return () => {
     stopWaitingForChances();

@@ -16,9 +16,11 @@ export interface FollowerView extends TaggedPlan {
   runner_name: string;
   /** Lets the forecast run on a device that has no catalog. */
   history: CourseHistory | null;
+  /** Changes whenever `history` does. */
+  history_tag: string;
 }
 
-/** Sent on connecting and with every change. A poll returns the same body. */
+/** Heard on connecting, with every change, and from a poll. */
 export interface ViewMessage {
   type: 'view';
   server_time: Instant;

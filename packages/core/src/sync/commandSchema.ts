@@ -43,6 +43,10 @@ const FIELDS: Record<Command['type'], ObjectShape> = {
   'record.remove': { record_ids: recordIds.required() },
 };
 
+const schemaByType = new Map(
+  Object.entries(FIELDS).map(([type, fields]) => [type, object(fields)]),
+);
+
 const stampSchema = object({
   type: oneOf(...Object.keys(FIELDS)),
   id: idSchema,
@@ -55,7 +59,7 @@ const stampSchema = object({
 export function findCommandFault(value: unknown): Refusal | null {
   try {
     const { type } = stampSchema.validateSync(value, { strict: true });
-    object(FIELDS[type as Command['type']]).validateSync(value, { strict: true });
+    schemaByType.get(type)?.validateSync(value, { strict: true });
     return null;
   } catch (error) {
     // A value of the wrong shape can also trip a schema's own test.
