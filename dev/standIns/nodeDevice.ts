@@ -10,7 +10,7 @@ import { createSiblingHub } from './siblingHub';
 import { createSqlFiles, type SqlFiles } from './sqlFiles';
 import { createSwitchableNetwork, type SwitchableNetwork } from './switchableNetwork';
 
-export interface NodeDeviceOptions {
+interface NodeDeviceOptions {
   serverUrl: string;
   /** Where its SQLite files go. */
   folder: string;

@@ -12,7 +12,7 @@ export interface Recorded {
   planStatus: PlanStatus | null;
 }
 
-export interface Recorders {
+interface Recorders {
   recorded: Recorded;
   sharing: Sharing;
   haptics: Haptics;

@@ -1,6 +1,6 @@
 import type { Siblings } from '@pace/client/platform/device';
 
-export interface SiblingHub {
+interface SiblingHub {
   /** One more tab. Like a BroadcastChannel, it hears the others, later, and never itself. */
   join(): Siblings;
 }

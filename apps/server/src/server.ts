@@ -15,7 +15,7 @@ import { startJobs } from './jobs/jobs';
 import { SetupError, type Settings } from './settings';
 import { registerWebsite, type Website } from './website/website';
 
-export interface ServerOptions {
+interface ServerOptions {
   settings: Settings;
   /** `null` serves the API alone. */
   website: Website | null;

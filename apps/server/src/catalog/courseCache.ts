@@ -3,7 +3,7 @@ import type { Database } from '../database/database';
 import { readCourse } from './read';
 
 /** Gives the course with its rows, from memory for as long as the revision stays the same. */
-export type CourseCache = (current: Pick<Course, 'id' | 'revision'>) => Promise<CourseData>;
+type CourseCache = (current: Pick<Course, 'id' | 'revision'>) => Promise<CourseData>;
 
 export function createCourseCache(db: Database): CourseCache {
   const held = new Map<string, { revision: string; data: Promise<CourseData> }>();

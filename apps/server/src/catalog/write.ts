@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import { finisherId } from './ids';
 
-export interface CourseToWrite extends CourseData {
+interface CourseToWrite extends CourseData {
   /** Each real finisher's year. Without them the rows are a bundle's composites. */
   rowYears?: number[];
 }

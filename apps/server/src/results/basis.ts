@@ -7,7 +7,7 @@ import { sinceStartS, type RaceClock } from './raceClock';
 import { DAY_S, formatSeconds, LONGEST_SLIP_S, withinDay } from './seconds';
 import type { Stamp } from './timeCell';
 
-export interface Evidence extends HeaderHints {
+interface Evidence extends HeaderHints {
   /** Rows from all over the file. */
   entries: Entry[];
   /** By slot: the distance from the start, with the climb counted in. */

@@ -12,7 +12,7 @@ const MIGRATIONS = [['CREATE TABLE documents (path TEXT PRIMARY KEY, body TEXT N
  * The catalog as last seen, by the path that serves it. It is public, so accounts share it. All
  * of it can be had again, so a storage fault reads as nothing stored and never stops a plan.
  */
-export interface CatalogCache {
+interface CatalogCache {
   read<Body>(path: string): Promise<Body | null>;
   write(path: string, body: unknown): Promise<void>;
   close(): Promise<void>;

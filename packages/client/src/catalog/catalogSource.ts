@@ -14,7 +14,7 @@ const coursePath = (slug: string) => `/catalog/courses/${encodeURIComponent(slug
 const historyPath = (slug: string) => `${coursePath(slug)}/history`;
 
 /** `read…` answers from the device, stored or else bundled. `fetch…` asks the server and stores. */
-export interface CatalogSource {
+interface CatalogSource {
   readIndex(): Promise<CatalogIndex | null>;
   fetchIndex(): Promise<CatalogIndex>;
   readCourse(slug: string): Promise<CourseData | null>;

@@ -9,7 +9,7 @@ import { keepRefused, RefusedError, tryToQueue } from './outbox';
 import type { Replica } from './replica';
 import type { LocalPlan, PlanStore } from './types';
 
-export interface PlanStoreOptions {
+interface PlanStoreOptions {
   replica: Replica;
   /** What to say of a plan that is not on the device: the first sync may yet bring it. */
   absenceAtom: Atom<'loading' | 'offline' | 'missing'>;

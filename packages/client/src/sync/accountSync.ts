@@ -8,7 +8,7 @@ import { createNoticeStream } from './noticeStream';
 import { createPlanSync, type Downlink, type PlanSync, type PlanSyncOptions } from './planSync';
 import { createPuller } from './pull';
 
-export interface AccountSyncOptions extends Pick<PlanSyncOptions, 'store' | 'tasks'> {
+interface AccountSyncOptions extends Pick<PlanSyncOptions, 'store' | 'tasks'> {
   platform: PlanSyncOptions['platform'] & ServerLink;
   userId: string;
   db: Promise<AccountDatabase>;

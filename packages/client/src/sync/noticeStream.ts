@@ -10,7 +10,7 @@ const SILENCE_LIMIT_MS = SYNC_HEARTBEAT_MS + 15_000;
 /** Each reopening also pulls, so where sockets are blocked this is how often the app polls. */
 const LONGEST_REST_MS = 30_000;
 
-export interface NoticeStream {
+interface NoticeStream {
   /** Does nothing while the socket is open or resting. */
   open(): Promise<void>;
   close(): void;

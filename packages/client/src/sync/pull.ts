@@ -18,7 +18,7 @@ import {
 import type { Replica } from '../plans/replica';
 
 /** Each pull gives `true` after a request, and makes none unless there is reason to. */
-export interface Puller {
+interface Puller {
   hear(notice: SyncNotice): void;
   /** Notices may have been missed. */
   doubt(): void;

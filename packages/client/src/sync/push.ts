@@ -24,7 +24,7 @@ function readWaitingPlans(db: PlanDatabase) {
     .execute();
 }
 
-export interface PushSteps {
+interface PushSteps {
   live: Step[];
   others: Step[];
 }

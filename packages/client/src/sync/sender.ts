@@ -17,7 +17,7 @@ export interface Step {
   isBackground?: boolean;
 }
 
-export interface Sender {
+interface Sender {
   /** Starts over from the most urgent step, once the request in hand is done. */
   nudge(): void;
   /** Also restarts the backoff, since signal comes in short windows. */

@@ -7,7 +7,7 @@ export function backoffMs(earlierFailureCount: number, longestMs: number): numbe
   return Math.min(FIRST_RETRY_MS * 2 ** earlierFailureCount, longestMs) * (1 - Math.random() / 2);
 }
 
-export interface Timer {
+interface Timer {
   /** Replaces the delay that was set before. */
   set(delayMs: number): void;
   clear(): void;

@@ -2,7 +2,7 @@ import { formatCutoffMargin, formatPlanClock } from '../plan/table';
 import type { RaceProgress, RaceRow } from '../race/progress';
 import { markup, type Content, type Markup } from './markup';
 
-export interface PrintedColumn {
+interface PrintedColumn {
   title: string;
   cell(row: RaceRow): Content;
   /** Class names of the print styles. */

@@ -20,7 +20,7 @@ export interface SetAsideTime {
   reason: SetAsideReason;
 }
 
-export interface BelievableResults {
+interface BelievableResults {
   years: YearResults[];
   setAside: SetAsideTime[];
 }

@@ -6,7 +6,7 @@ const LAST_PERCENTILE = 100;
 export const MIN_TARGET_PERCENTILE = 1;
 export const MAX_TARGET_PERCENTILE = 99;
 
-export interface TargetRange {
+interface TargetRange {
   fastestMin: number;
   slowestMin: number;
 }

@@ -35,7 +35,7 @@ export function describeMissedCutoffs(rows: PlanRow[]): string | null {
     : `This plan is over the cutoff at ${missed.length} stations, by up to ${miss}.`;
 }
 
-export interface HeadlampCall {
+interface HeadlampCall {
   /** The last place before dark. */
   from: string;
   reason: string;

@@ -5,7 +5,7 @@ import { elapsedMinAt, plannedFinishMin, segmentMinAt } from './splits';
 import type { PlanContent } from './types';
 
 /** The last station that a runner has reached, and their actual elapsed time there. */
-export interface Reached {
+interface Reached {
   index: number;
   elapsedMin: number;
 }

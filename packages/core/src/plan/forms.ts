@@ -25,7 +25,7 @@ export function writeOptionalMinutes(minutes: number | null): string {
   return minutes < 60 ? String(minutes) : formatElapsed(minutes);
 }
 
-export interface TypedSegments {
+interface TypedSegments {
   content: PlanContent;
   /** By station index. Such a segment keeps its earlier time. */
   failures: Map<number, ParseFailure>;

@@ -28,7 +28,7 @@ export interface TimeSpan {
 }
 
 /** The moments that a typed time can mean, earliest first, and the one to assume. */
-export interface TimeChoices {
+interface TimeChoices {
   moments: Instant[];
   assumed: Instant;
 }

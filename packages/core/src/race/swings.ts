@@ -3,7 +3,7 @@ import type { Leg, RaceProgress } from './progress';
 
 const SHOWN_COUNT = 3;
 
-export interface Swing extends Leg {
+interface Swing extends Leg {
   toName: string;
 }
 

@@ -9,7 +9,7 @@ import type { RaceProgress } from './progress';
 export const DOUBLE_TAP_MS = 1000;
 const UNDO_MS = 2 * MS_PER_MIN;
 
-export interface Tap {
+interface Tap {
   kind: RecordKind;
   /** The station that the button named. */
   stationId: string;

@@ -9,7 +9,7 @@ import { ageMs, ownLastCheckIn } from './taps';
 /** Long enough for a runner who pockets the phone and looks again on leaving. */
 const HINT_MS = 30 * MS_PER_MIN;
 
-export interface WrongStationHint {
+interface WrongStationHint {
   row: RaceRow;
   record: TimeRecord;
   actualMin: number;

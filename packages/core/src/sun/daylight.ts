@@ -12,7 +12,7 @@ export interface SunEvent {
   at: Instant;
 }
 
-export interface Daylight {
+interface Daylight {
   startsDark: boolean;
   /** In order, on whole minutes. There are none under the midnight sun or in the polar night. */
   events: SunEvent[];

@@ -2,7 +2,7 @@ import { plannedFinishMin, segmentMinAt } from '../plan/splits';
 import type { PlanContent, PlanCourse, PlanSplit } from '../plan/types';
 import { formatDate, formatDuration, formatElapsed } from '../time/format';
 
-export interface Difference {
+interface Difference {
   /** `null` for what belongs to the whole plan. */
   stationName: string | null;
   field: string;

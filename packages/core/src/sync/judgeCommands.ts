@@ -9,7 +9,7 @@ export interface KeptPlan {
   deleted: boolean;
 }
 
-export interface Judgement {
+interface Judgement {
   kept: KeptPlan | null;
   /** One for each command, in order. */
   verdicts: Verdict[];

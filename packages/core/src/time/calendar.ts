@@ -45,7 +45,7 @@ function sameWeekendIn(year: number, known: DateTime): LocalDate {
   return toLocalDate(day.month === known.month ? day : day.minus({ weeks: 1 }));
 }
 
-export interface CalendarMonth {
+interface CalendarMonth {
   title: string;
   /** Monday first, with `null` for the days of other months. */
   weeks: (LocalDate | null)[][];
