@@ -1,4 +1,4 @@
-import type { SqlStorage } from '@pace/client/platform/sql';
+import type { SqlConnection, SqlStorage } from '@pace/client/platform/sql';
 import { Mutex } from 'async-mutex';
 import { startWorker, type WorkerLink } from './workerLink';
 
@@ -10,7 +10,7 @@ interface Turn {
   release(): void;
 }
 
-/** SQLite in the browser's private file system. Nothing loads until a database is first used. */
+/** SQLite in the browser's private file system. Nothing loads until a database is first opened. */
 export function createBrowserSql(): SqlStorage {
   const mutexes = new Map<string, Mutex>();
   let runningWorker: WorkerLink | null = null;
@@ -40,19 +40,24 @@ export function createBrowserSql(): SqlStorage {
     };
   }
 
+  async function acquire(name: string): Promise<SqlConnection> {
+    const { worker, release } = await takeTurn(name);
+    return {
+      execute: (sql, parameters) => worker.call((turns) => turns.execute(name, sql, parameters)),
+      release,
+    };
+  }
+
   return {
-    open: async (name) => ({
-      async acquire() {
-        const { worker, release } = await takeTurn(name);
-        return {
-          execute: (sql, parameters) =>
-            worker.call((turns) => turns.execute(name, sql, parameters)),
-          release,
-        };
-      },
-      // The worker closes its files whenever it gives up the lead.
-      close: async () => mutexes.get(name)?.waitForUnlock(),
-    }),
+    async open(name) {
+      // SQLite loads while the page draws its first screen.
+      getWorker();
+      return {
+        acquire: () => acquire(name),
+        // The worker closes its files whenever it gives up the lead.
+        close: async () => mutexes.get(name)?.waitForUnlock(),
+      };
+    },
 
     async erase(name) {
       const { worker, release } = await takeTurn(name);
