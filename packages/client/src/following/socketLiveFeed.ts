@@ -12,8 +12,8 @@ function feedPath(
   suffix: '' | '/stream',
   held: FollowerView | null,
 ): string {
-  const [path, ...query] =
-    kind === 'crew' ? ['/crew-link'] : [`/shares/${token}`, `follow=${followId}`];
+  const path = kind === 'crew' ? '/crew-link' : `/shares/${token}`;
+  const query = kind === 'crew' ? [] : [`follow=${followId}`];
   if (held) query.push(`tag=${held.tag}`, `history_tag=${held.history_tag}`);
   return `${path}${suffix}${query.length > 0 ? '?' : ''}${query.join('&')}`;
 }
