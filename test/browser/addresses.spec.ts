@@ -38,3 +38,13 @@ test('an unknown address says so, and leads on', async ({ runner, page }) => {
   await runner.tap('notFound.home');
   await expect(runner.find('plans.empty')).toBeVisible();
 });
+
+test('a screen that was never downloaded waits for the network', async ({ device, page }) => {
+  await page.goto('/sign-in');
+  await device.waitFor('signIn.follow');
+  await device.setConnected(false);
+  await device.tap('signIn.follow');
+  await expect(device.find('screen.notStored')).toContainText('Connect once');
+  await device.setConnected(true);
+  await expect(device.find('following.empty')).toBeVisible();
+});

@@ -52,8 +52,10 @@ export function Navigator({ isSignedIn }: { isSignedIn: boolean }): ReactElement
   }
 
   function reopenRace(planId: string): void {
-    // A link to another screen is the user's own choice.
-    if (container.getCurrentRoute()?.name === 'MyPlans') container.navigate('LiveRace', { planId });
+    // A link to another screen, or a tap while the plans were loading, is the user's own choice.
+    const [first, second] = container.getRootState()?.routes ?? [];
+    const isUntouched = first?.name === 'MyPlans' && !first.params && !second;
+    if (isUntouched) container.navigate('LiveRace', { planId });
   }
 
   return (

@@ -1,5 +1,7 @@
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
-import { LoadingState } from '../components/States';
+import { Screen } from '../components/Screen';
+import { LoadingState, NotReady } from '../components/States';
+import { useClient } from '../hooks/useClient';
 import type { RouteName, ScreenProps } from './routes';
 
 export interface ScreenDefinition {
@@ -22,7 +24,11 @@ export function defineScreen<Name extends RouteName>(
   title: string,
   load: () => Promise<{ default: ComponentType<ScreenProps<Name>> }>,
 ): ScreenDefinition {
-  type Outcome = { Loaded?: ComponentType<ScreenProps<Name>>; error?: unknown };
+  type Outcome = {
+    Loaded?: ComponentType<ScreenProps<Name>>;
+    error?: unknown;
+    isOffline?: boolean;
+  };
   let loaded: Outcome = {};
 
   async function preload(): Promise<Outcome> {
@@ -35,10 +41,25 @@ export function defineScreen<Name extends RouteName>(
   }
 
   function OnDemand(props: object): ReactElement {
-    const [{ Loaded, error }, setOutcome] = useState(loaded);
+    const { network } = useClient().platform;
+    const [{ Loaded, error, isOffline }, setOutcome] = useState(loaded);
     useEffect(() => {
-      if (!Loaded) void preload().then(setOutcome);
-    }, [Loaded]);
+      if (Loaded) return;
+      const attempt = (): void =>
+        void preload().then((outcome) =>
+          setOutcome({ ...outcome, isOffline: !network.isConnected() }),
+        );
+      attempt();
+      return network.onChance(attempt);
+    }, [Loaded, network]);
+    // A browser that loses its signal on a first visit has not stored every screen yet.
+    if (error && isOffline) {
+      return (
+        <Screen title={title} testID="screen.notStored">
+          <NotReady loadable={{ state: 'offline' }} subject="this screen" />
+        </Screen>
+      );
+    }
     if (error) throw error;
     return Loaded ? <Loaded {...(props as ScreenProps<Name>)} /> : <LoadingState />;
   }

@@ -9,7 +9,11 @@ const config = { screens: Object.fromEntries(allScreens.map(({ name, path }) => 
 
 export function routeAt(path: string): { name: RouteName; params?: object } {
   const route = getStateFromPath(path, config)?.routes[0];
-  return route ? { ...route, name: route.name as RouteName } : { name: 'NotFound' };
+  if (!route) return { name: 'NotFound' };
+  // A mangled query gives nulls and lists, and screens take only text.
+  const texts = Object.entries(route.params ?? {}).filter(([, value]) => typeof value === 'string');
+  const params = texts.length > 0 ? Object.fromEntries(texts) : undefined;
+  return { ...route, name: route.name as RouteName, params };
 }
 
 export function isOpen(routeName: string, isSignedIn: boolean): boolean {

@@ -1,6 +1,6 @@
 import type { ShareLink } from '@pace/core/sharing/types';
 import { useAtomValue } from 'jotai';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Dialog } from '../../components/Dialog';
@@ -14,9 +14,12 @@ import { FollowCard } from './FollowCard';
 import { FollowForm } from './FollowForm';
 import { UnfollowDialog } from './UnfollowDialog';
 
+const FIRST_SCREENFUL = 8;
+
 export default function FollowingScreen({ navigation }: ScreenProps<'Following'>): ReactElement {
   const follows = useAtomValue(useClient().following.followsAtom);
   const isWide = useIsWide();
+  const drawnCount = useDeferredValue(Infinity, FIRST_SCREENFUL);
   const [isAdding, setIsAdding] = useState(false);
   const [leaving, setLeaving] = useState<ShareLink | null>(null);
 
@@ -64,7 +67,7 @@ export default function FollowingScreen({ navigation }: ScreenProps<'Following'>
       testID="following"
     >
       <Grid gap="sm">
-        {follows.value.map((follow) => (
+        {follows.value.slice(0, drawnCount).map((follow) => (
           <FollowCard
             key={follow.token}
             follow={follow}

@@ -7,7 +7,9 @@ import { Card, Rule } from '../../components/Card';
 import { Stack } from '../../components/Layout';
 import { Heading, Text } from '../../components/Text';
 import { useAccount } from '../../hooks/useClient';
+import { useUnits } from '../../hooks/useUnits';
 import { space } from '../../theme/tokens';
+import { describeDistance } from '../../wording';
 import { DifferenceTable } from './DifferenceTable';
 import { RefusedChoices } from './RefusedChoices';
 import { describeCommand } from './wording';
@@ -22,6 +24,7 @@ function BothVersions({ edit }: { edit: CommandOf<'plan.edit'> }) {
 
 function RefusedCard({ write }: { write: RefusedWrite }) {
   const { commands, refusal, seenPlan } = write;
+  const units = useUnits();
   const [first] = commands;
   const hasSavedVersion = first?.type === 'plan.edit' && refusal.reason !== 'plan_gone';
   return (
@@ -29,7 +32,7 @@ function RefusedCard({ write }: { write: RefusedWrite }) {
       <Stack gap="xs" style={styles.padded}>
         <Heading>{seenPlan.name}</Heading>
         <Text variant="small" tone="quiet">
-          {seenPlan.course.race_name} · {seenPlan.course.distance_label}
+          {seenPlan.course.race_name} · {describeDistance(seenPlan.course, units)}
         </Text>
         <Text tone="caution" testID="changes.reason">
           {refusal.message}
