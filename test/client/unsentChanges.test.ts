@@ -164,3 +164,21 @@ describe('one live plan', () => {
     },
   );
 });
+
+test('a refused delete that is tried again takes the plan off the list at once', async () => {
+  const phone = await fixture.openDevice();
+  const planId = await phone.addPlan();
+  await phone.sent();
+  const website = await fixture.openDevice();
+  phone.network.setConnected(false);
+  await phone.plans.change(planId, DELETE_DRAFT);
+  await website.plans.change(planId, start());
+  await website.sent();
+  phone.network.setConnected(true);
+  await expect.poll(phone.refused).toHaveLength(1);
+
+  phone.network.setConnected(false);
+  await phone.plans.change(planId, { type: 'race.return_to_draft', seen_record_ids: [] });
+  await phone.sync.retry(phone.refused()[0]);
+  expect(phone.listedIds()).toEqual([]);
+});

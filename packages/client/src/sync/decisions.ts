@@ -46,7 +46,7 @@ export function createDecisions(
           if (++refusedCount === commands.length) throw new RefusedError(outcome);
           await keepRefused(trx, command, plan ?? write.seenPlan, outcome);
         }
-        if (plan) touch(plan.id);
+        touch((plan ?? write.seenPlan).id);
       }),
 
     saveAsCopy: (write) =>
