@@ -29,7 +29,7 @@ export interface PlanSplit extends StationAccess {
   planned_elapsed_min: number;
   /** The runner changed the segment that ends here. */
   edited: boolean;
-  /** What those changes add to the segment (negative if they shorten it); the forecast adds it too. */
+  /** What those changes add to the segment, negative if they shorten it. */
   added_min: number;
   /** Time already lost when the rest was rescaled mid-race. It is in the segment, but is not run. */
   carried_min: number;
