@@ -15,6 +15,8 @@ import {
   vi,
 } from 'vitest';
 import { WebSocket, WebSocketServer } from 'ws';
+import { savePlan } from '../browser/support/plans';
+import { catalogOf } from '../support/catalog';
 import { arrive, DELETE_DRAFT, edit, start } from '../support/commands';
 import { dropBothListeners } from '../support/listeners';
 import { createCall, startTestServer, type TestServer, type TestUser } from '../support/server';
@@ -27,7 +29,7 @@ let runner: TestUser;
 let shared: SharedPlan;
 
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ catalog: catalogOf('western-states-100') });
   otherProcess = await startServerProcess(server.databaseUrl);
 });
 afterAll(() => otherProcess.close().then(server.close));
@@ -128,7 +130,23 @@ describe('a follower is not sent what it has', () => {
       ...stamp,
       plan,
     });
-    expect((await poll('?tag=%00')).status).toBe(400);
+    expect((await poll('?tag=%00&history_tag=a&history_tag=b')).body.view).toEqual({
+      ...stamp,
+      plan,
+      history,
+    });
+  });
+
+  test('a course that is edited by hand gives its history again, and then no more', async () => {
+    const { id } = await savePlan(runner);
+    const { code } = (await runner.call('PUT', `/plans/${id}/links/follow`)).body;
+    const poll = async (historyTag = '') =>
+      (await server.call('GET', `/shares/${code}?history_tag=${historyTag}`)).body.view;
+    const before = await poll();
+    await server.db.updateTable('courses').set({ gain_m: 1 }).execute();
+    const after = await poll(before.history_tag);
+    expect(after.history).toMatchObject(before.history);
+    expect(await poll(after.history_tag)).toEqual({ ...after, history: undefined });
   });
 
   test('no patch goes to a link whose revoke went unheard', async () => {

@@ -1,9 +1,10 @@
 import type { WebSocket } from '@fastify/websocket';
 import { idSchema } from '@pace/core/plan/schemas';
 import { CREW_SECRET_HEADER } from '@pace/core/sharing/protocol';
-import type { WireMessage } from '@pace/core/sharing/wire';
+import type { HeldTags, WireMessage } from '@pace/core/sharing/wire';
+import { isStorableText } from '@pace/core/text/clean';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { object, string } from 'yup';
+import { object } from 'yup';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/errors';
 import { parseInput } from '../http/input';
@@ -16,10 +17,14 @@ import { loadSharedPlan } from './views';
 type ByCode = { Params: { code: string } };
 
 const followSchema = object({ follow: idSchema.optional() });
-const heldSchema = object({
-  tag: string().matches(/^\d+$/),
-  history_tag: string().matches(/^\w*$/),
-});
+
+/** An unreadable tag counts as none. A device would go on sending one that was refused. */
+function heldTagsIn(query: unknown): HeldTags {
+  const { tag, history_tag } = query as Record<string, unknown>;
+  const read = (value: unknown) =>
+    typeof value === 'string' && isStorableText(value) ? value : undefined;
+  return { tag: read(tag), history_tag: read(history_tag) };
+}
 
 export async function feedRoutes(
   app: FastifyInstance,
@@ -37,7 +42,7 @@ export async function feedRoutes(
 
   async function read(admission: Promise<Grant>, query: unknown): Promise<WireMessage> {
     const { planId, linkId } = await admission;
-    const held = parseInput(heldSchema, query);
+    const held = heldTagsIn(query);
     const shared = await loadSharedPlan(db, planId, [held]);
     if (!shared?.linkIds.includes(linkId)) throw notShared();
     return { type: 'view', server_time: clock.now().toISOString(), view: shared.viewFor(held) };
@@ -49,7 +54,7 @@ export async function feedRoutes(
     query: unknown,
   ): Promise<void> {
     try {
-      hub.add(socket, await admission, parseInput(heldSchema, query));
+      hub.add(socket, await admission, heldTagsIn(query));
     } catch (err) {
       const code = err instanceof ApiError && err.code;
       if (code === 'not_shared' || code === 'throttled') return dismiss(socket, code);

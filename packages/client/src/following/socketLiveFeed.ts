@@ -14,7 +14,7 @@ function feedPath(
 ): string {
   const path = kind === 'crew' ? '/crew-link' : `/shares/${token}`;
   const query = kind === 'crew' ? [] : [`follow=${followId}`];
-  if (held) query.push(`tag=${held.tag}`, `history_tag=${held.history_tag}`);
+  if (held) query.push(`tag=${held.tag}`, `history_tag=${encodeURIComponent(held.history_tag)}`);
   return `${path}${suffix}${query.length > 0 ? '?' : ''}${query.join('&')}`;
 }
 
