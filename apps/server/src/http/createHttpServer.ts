@@ -40,7 +40,12 @@ export async function createHttpServer(
   // The content security policy comes with the pages that it describes.
   await app.register(helmet, { contentSecurityPolicy: false });
   await app.register(cookie);
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+    // A plan packs in under a millisecond, which is less than handing it to a thread costs.
+    syncThreshold: 64 * 1024,
+  });
   await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
 
   limitRequestRate(app, settings.limits);
