@@ -5,7 +5,7 @@ import { formatShareCode } from '@pace/core/sharing/links';
 import { NOT_SHARED_MESSAGE } from '@pace/core/sharing/protocol';
 import { formatDelta } from '@pace/core/time/format';
 import { useAtomValue } from 'jotai';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/Button';
@@ -61,11 +61,12 @@ export function FollowCard({ follow, onOpen, onRemove }: FollowCardProps): React
   );
 }
 
-function LiveSummary({ follow }: { follow: Follow }): ReactElement {
+/** News of one runner draws the list again, but not the other runners. */
+const LiveSummary = memo(function LiveSummary({ follow }: { follow: Follow }): ReactElement {
   const runner = useAtomValue(useClient().following.runnerAtom(follow));
   if (runner.state !== 'ready') return <Absence follow={follow} state={runner.state} />;
   return <Summary runner={runner.value} isCrew={follow.kind === 'crew'} />;
-}
+});
 
 function Absence({
   follow,
