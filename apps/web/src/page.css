@@ -53,5 +53,9 @@ noscript,
 /* A text field's box draws a ring of its own. */
 :focus-visible:not(input, textarea) {
   outline: 2px solid var(--accent);
+}
+
+/* With no weight of its own, so that a row can draw its ring inside itself. */
+:where(:focus-visible) {
   outline-offset: 2px;
 }

@@ -74,6 +74,8 @@ export const useRowStyles = makeStyles((colors) => ({
     borderTopColor: colors.rule,
     // Hides the first row's rule under the card's own edge.
     marginTop: -1,
+    // The card would clip a focus ring outside the row.
+    outlineOffset: -3,
   },
   pressed: { backgroundColor: colors.sunken },
 }));

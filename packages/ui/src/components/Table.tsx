@@ -115,7 +115,7 @@ const useStyles = makeStyles((colors) => ({
   tall: { minHeight: size.target },
   // A row may hold only cells, so its button sits in a static cell and covers the row from there.
   cell: { position: 'static' },
-  cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+  cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, outlineOffset: -2 },
   pressed: { backgroundColor: colors.text, opacity: 0.08 },
   below: { paddingHorizontal: space.lg, paddingBottom: space.sm, gap: space.xs },
 }));

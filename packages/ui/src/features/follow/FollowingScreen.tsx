@@ -8,7 +8,6 @@ import { Grid } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { EmptyState, LoadingState } from '../../components/States';
 import { useClient } from '../../hooks/useClient';
-import { useIsWide } from '../../hooks/useIsWide';
 import type { ScreenProps } from '../../navigation/routes';
 import { FollowCard } from './FollowCard';
 import { FollowForm } from './FollowForm';
@@ -18,7 +17,6 @@ const FIRST_SCREENFUL = 8;
 
 export default function FollowingScreen({ navigation }: ScreenProps<'Following'>): ReactElement {
   const follows = useAtomValue(useClient().following.followsAtom);
-  const isWide = useIsWide();
   const drawnCount = useDeferredValue(Infinity, FIRST_SCREENFUL);
   const [isAdding, setIsAdding] = useState(false);
   const [leaving, setLeaving] = useState<ShareLink | null>(null);
