@@ -2,6 +2,7 @@ import { notify } from '@pace/server/database/notifications';
 import { RECHECK_INTERVAL_MS } from '@pace/server/shares/hub';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { catalogOf } from '../support/catalog';
 import { arrive, start as startRace } from '../support/commands';
 import { createScratchDatabase } from '../support/database';
 import { tablesHolding } from '../support/dumpDatabase';
@@ -110,6 +111,17 @@ test('says what to check when there is no database at the start', async () => {
   await expect(startTestServer({ databaseUrl: proxy.url })).rejects.toThrow(
     /^Cannot reach the database \(connect ECONNREFUSED [\d.:]+\)\. .*DATABASE_URL/,
   );
+});
+
+test('a first start takes as long as its catalog needs', async () => {
+  const databaseUrl = await scratchDatabaseUrl();
+  const { loadIndex, loadCourse } = catalogOf('occ');
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
+  onTestFinished(() => void vi.useRealTimers());
+  const loadSlowly = () => vi.advanceTimersByTimeAsync(60_000).then(loadIndex);
+  const catalog = { loadIndex: loadSlowly, loadCourse };
+  const server = await start({ databaseUrl, catalog, env: { LOG_LEVEL: 'silent' } });
+  expect((await server.app.inject('/catalog/courses/occ')).statusCode).toBe(200);
 });
 
 test('mail waits out an outage and a restart, unless its account is deleted', async () => {

@@ -26,6 +26,8 @@ export async function createHttpServer(
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 30_000,
+    // A first start loads the whole catalog, which can take minutes on a slow or distant database.
+    pluginTimeout: 0,
     frameworkErrors: (error, request, reply) =>
       sendError(error, request, reply.header(SERVER_MARK_HEADER, '1')),
   });
