@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { contentOf } from '@pace/core/plan/create';
 import type { Plan } from '@pace/core/plan/types';
-import type { RouteName } from '@pace/ui/navigation/routes';
 import type { TestUser } from '../../support/server';
 import { changePlan, makeLinks, runRace } from './plans';
 
 export interface Stop {
-  screen: RouteName;
+  screen: string;
   /** Test ids to tap, from the stop before. The last one opens the screen. */
   taps: string[];
   /** A test id that shows only once the screen has its content. */
@@ -48,7 +47,12 @@ export function addressedStops(crewSecret: string) {
   const email = 'email=zoe%40example.com';
   return [
     { screen: 'UnsentChanges', path: '/changes', shows: 'changes.empty', isSignedIn: true },
-    { screen: 'CrewDashboard', path: `/crew/${crewSecret}`, shows: 'dashboard.last' },
+    {
+      screen: 'CrewDashboard',
+      path: `/crew/${crewSecret}`,
+      shows: 'dashboard.last',
+      isSignedIn: true,
+    },
     { screen: 'SignIn', path: '/sign-in', shows: 'signIn.submit' },
     { screen: 'SignUp', path: '/sign-up', shows: 'signUp.submit' },
     { screen: 'EnterCode', path: `/sign-in/code?${email}`, shows: 'code.submit' },
