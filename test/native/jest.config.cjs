@@ -29,5 +29,7 @@ module.exports = {
     '@shopify/flash-list/jestSetup',
     '<rootDir>/test/native/support/setup.ts',
   ],
+  // With an empty cache, each further worker would compile React Native over again.
+  maxWorkers: 1,
   testTimeout: 120_000,
 };

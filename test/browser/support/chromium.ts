@@ -11,6 +11,31 @@ function findChromium() {
   return path;
 }
 
+/** Every window would render two unseen address-bar pop-ups, which costs more than most tests. */
+const COSTLY_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+];
+
+/** Chromium heeds only the last `--disable-features`, so Playwright's own are named again. */
+const PLAYWRIGHT_DISABLES = [
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export function chromiumOptions() {
-  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
+  const disabled = [...COSTLY_FEATURES, ...PLAYWRIGHT_DISABLES];
+  const args = ['--disable-gpu', '--disable-quic', `--disable-features=${disabled.join()}`];
+  return { executablePath: findChromium(), args };
 }

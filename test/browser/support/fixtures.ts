@@ -1,6 +1,6 @@
 import { staticWebsite } from '@pace/server/website/staticWebsite';
 import { test as base, expect } from '@playwright/test';
-import { bundledCatalog } from '../../../catalog/index';
+import { createScratchDatabase } from '../../support/database';
 import { startTestServer, type TestServer, type TestUser } from '../../support/server';
 import {
   openBrowserDevice,
@@ -29,9 +29,14 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from here.
     async ({}, use) => {
       const website = staticWebsite(siteFolder());
-      const server = await startTestServer({ website, catalog: bundledCatalog });
-      await use(server);
-      await server.close();
+      const database = await createScratchDatabase(process.env.CATALOG_DATABASE);
+      try {
+        const server = await startTestServer({ website, databaseUrl: database.url });
+        await use(server);
+        await server.close();
+      } finally {
+        await database.drop();
+      }
     },
     { scope: 'worker', timeout: 120_000 },
   ],
