@@ -16,6 +16,10 @@ export const dayAndClock = (epochMs: number) => raceClock.format(epochMs).replac
 /** Such as `0726`, as typed on a number pad. */
 export const typedClock = (epochMs: number) => dayAndClock(epochMs).replace(/\D/g, '');
 
+/** On the night that the clocks go back, a typed time can mean either of two moments. */
+export const isInRepeatedHour = (epochMs: number) =>
+  [-60, 60].some((minutes) => typedClock(epochMs + minutes * MINUTE_MS) === typedClock(epochMs));
+
 export function toMinutes(elapsed: string) {
   const [hours, minutes] = elapsed.split(':');
   return Number(hours) * 60 + Number(minutes);

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { TEST_PASSWORD } from '../support/server';
+import { eventually } from '../acceptance/eventually';
+import { NEW_PASSWORD, TEST_PASSWORD } from '../support/server';
+import { savePlan } from '../support/serverPlans';
 import { expect, test } from './support/fixtures';
-import { savePlan } from './support/plans';
-
-const NEW_PASSWORD = 'river crossing at dusk';
 
 test('a link opened away from the sign-up asks for a new password, and the first device signs in again', async ({
   server,
@@ -100,7 +99,8 @@ test('offline, signing out counts what is unsent and deleting waits for a connec
       return texts.join() + JSON.stringify(localStorage);
     })({ values: () => [navigator.storage.getDirectory()] })`) as Promise<string>;
   const findTraces = async () => {
-    const stored = await readStorage();
+    // A read fails when SQLite changes a file under it.
+    const stored = await eventually(readStorage);
     return [user.id, user.email, 'Western States'].filter((trace) => stored.includes(trace));
   };
   expect(await findTraces()).toHaveLength(3);

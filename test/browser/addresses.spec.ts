@@ -1,6 +1,7 @@
+import { EventEmitter, once } from 'node:events';
+import { savePlan } from '../support/serverPlans';
 import { DESKTOP } from './support/device';
 import { expect, test } from './support/fixtures';
-import { savePlan } from './support/plans';
 
 test('a plan’s address waits for the sign-in, and Back and Forward retrace the way', async ({
   device,
@@ -40,9 +41,14 @@ test('an unknown address says so, and leads on', async ({ runner, page }) => {
 });
 
 test('a screen that was never downloaded waits for the network', async ({ device, page }) => {
+  // The app fetches screens ahead of time, so this one is held back until the signal has gone.
+  const signal = new EventEmitter();
+  const lost = once(signal, 'lost');
+  await page.route('**/FollowingScreen-*', (route) => lost.then(() => route.continue()));
   await page.goto('/sign-in');
   await device.waitFor('signIn.follow');
   await device.setConnected(false);
+  signal.emit('lost');
   await device.tap('signIn.follow');
   await expect(device.find('screen.notStored')).toContainText('Connect once');
   await device.setConnected(true);

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
+import { savePlan, UTMB } from '../support/serverPlans';
 import { findAccessFaults } from './support/axe';
 import { DESKTOP } from './support/device';
 import { expect, test } from './support/fixtures';
-import { savePlan, UTMB } from './support/plans';
 import type { Tab } from './support/tab';
 import { addressedStops, furnishAccount, RUNNER_TOUR } from './support/tour';
 

@@ -6,8 +6,8 @@ import { staticWebsite } from '@pace/server/website/staticWebsite';
 import type { Page } from '@playwright/test';
 import { sql } from 'kysely';
 import { startTestServer } from '../support/server';
+import { makeLinks, runRace, savePlan, WESTERN_STATES } from '../support/serverPlans';
 import { expect, siteFolder, test } from './support/fixtures';
-import { makeLinks, runRace, savePlan, WESTERN_STATES } from './support/plans';
 
 /** Stands where Sentry would, and keeps every byte that it is sent. */
 async function startCollector() {

@@ -2,8 +2,8 @@ import type { TestServer } from '../support/server';
 import { goLiveNow } from '../acceptance/screens/liveRace';
 import { buildPlan, readAllPlannedMin } from '../acceptance/screens/planning';
 import { dayAndClock, MINUTE_MS, STATION_SEQS } from '../acceptance/westernStates';
+import { runRace, savePlan } from '../support/serverPlans';
 import { expect, test } from './support/fixtures';
-import { runRace, savePlan } from './support/plans';
 import { createProfile } from './support/profile';
 import type { Tab } from './support/tab';
 

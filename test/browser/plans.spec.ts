@@ -1,9 +1,9 @@
 import { contentOf } from '@pace/core/plan/create';
 import type { Locator } from '@playwright/test';
+import { changePlan, runRace, savePlan, UTMB, WESTERN_STATES } from '../support/serverPlans';
 import { findAccessFaults } from './support/axe';
 import { DESKTOP } from './support/device';
 import { expect, test } from './support/fixtures';
-import { changePlan, runRace, savePlan, UTMB, WESTERN_STATES } from './support/plans';
 
 async function swipeLeft(row: Locator) {
   const { mouse } = row.page();

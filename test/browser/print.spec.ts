@@ -4,8 +4,8 @@ import { newPlanContent, toPlanCourse } from '@pace/core/plan/create';
 import { bundledCatalog } from '../../catalog/index';
 import { bundledCourse } from '../support/catalog';
 import { makePlan } from '../support/plans';
+import { savePlan } from '../support/serverPlans';
 import { expect, test } from './support/fixtures';
-import { savePlan } from './support/plans';
 
 /** The slowest plan is the tallest, since it carries the most cutoff warnings and nights. */
 async function slowestPlanPage(slug, options) {

@@ -1,7 +1,19 @@
+import type { Page } from '@playwright/test';
+import { submitTime } from '../acceptance/screens/liveRace';
+import { MINUTE_MS } from '../acceptance/westernStates';
+import { runRace, savePlan } from '../support/serverPlans';
 import { expect, test } from './support/fixtures';
-import { runRace, savePlan } from './support/plans';
 
-const MINUTE_MS = 60_000;
+/** Keeps two taps within a bounce of each other on any machine. Returns the way to restart it. */
+async function stopClock(page: Page) {
+  const restart = await page.evaluateHandle(() => {
+    const { now } = Date;
+    const stoppedMs = now();
+    Date.now = () => stoppedMs;
+    return () => void (Date.now = now);
+  });
+  return () => restart.evaluate((run) => run());
+}
 
 test('a missed tap is moved, a stray one undone, and a skipped station filled in', async ({
   runner,
@@ -10,7 +22,7 @@ test('a missed tap is moved, a stray one undone, and a skipped station filled in
 }) => {
   const plan = await savePlan(user);
   const [, second, third, fourth] = plan.splits.map((split) => split.planned_elapsed_min);
-  await runRace(user, plan, {
+  const { started_at } = await runRace(user, plan, {
     stationCount: 2,
     paceRatio: 1,
     minutesSinceLast: fourth - second + 10,
@@ -18,7 +30,9 @@ test('a missed tap is moved, a stray one undone, and a skipped station filled in
   await page.goto('/');
   await expect(runner.find('live.next')).toHaveText('Duncan Canyon');
 
+  const restartClock = await stopClock(page);
   await runner.find('live.arrived').dblclick({ delay: 100 });
+  await restartClock();
   await expect(runner.find('hint.move')).toHaveText('Move to Robinson Flat');
   await runner.tap('hint.move');
   await expect(runner.find('race.row.3.actual')).toHaveText('Skipped');
@@ -38,8 +52,7 @@ test('a missed tap is moved, a stray one undone, and a skipped station filled in
   await runner.type('moment.time', '25:61');
   await expect(runner.find('moment.time.error')).toHaveText('Type a time from 00:00 to 23:59.');
   await expect(runner.find('moment.time')).toHaveValue('25:61');
-  await runner.type('moment.time', plannedClock.replace(/\D/g, ''));
-  await runner.tap('moment.save');
+  await submitTime(runner, Date.parse(started_at!) + third * MINUTE_MS);
   await expect(runner.find('race.row.3.actual')).toHaveText(plannedClock);
   await expect(runner.find('race.row.3.run')).toContainText(`Elapsed ${Math.floor(third / 60)}:`);
 });

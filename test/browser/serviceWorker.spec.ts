@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { staticWebsite } from '@pace/server/website/staticWebsite';
 import { startTestServer } from '../support/server';
+import { makeLinks, runRace, savePlan } from '../support/serverPlans';
 import { expect, siteFolder, test } from './support/fixtures';
-import { makeLinks, runRace, savePlan } from './support/plans';
 import { createProfile } from './support/profile';
 
 const listFiles = async (folder: string) =>

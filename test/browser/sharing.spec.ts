@@ -1,13 +1,6 @@
-import type { Plan } from '@pace/core/plan/types';
-import type { PlanLinks } from '@pace/core/sharing/types';
-import type { TestUser } from '../support/server';
+import { DOUBLE_TAP_MS } from '@pace/core/race/taps';
+import { makeLinks, runRace, savePlan } from '../support/serverPlans';
 import { expect, test } from './support/fixtures';
-import { runRace, savePlan } from './support/plans';
-
-async function makeLinks(user: TestUser, plan: Plan): Promise<PlanLinks> {
-  await user.call('PUT', `/plans/${plan.id}/links/follow`);
-  return (await user.call('PUT', `/plans/${plan.id}/links/crew`)).body;
-}
 
 test('a crew member with no account starts the race and records times with no signal', async ({
   user,
@@ -42,6 +35,7 @@ test('a crew member with no account starts the race and records times with no si
   await test.step('a time recorded under a revoked link stays on the device', async () => {
     await crew.waitUntilGone('sync.banner');
     await crew.setConnected(false);
+    await crew.passTime(DOUBLE_TAP_MS);
     await crew.tap('live.arrived');
     await user.call('DELETE', `/plans/${plan.id}/links/crew`);
     await crew.setConnected(true);
@@ -59,7 +53,7 @@ test('a dashboard reopens with no signal, and keeps nothing after a revoke', asy
   const plan = await runRace(user, await savePlan(user), { stationCount: 4 });
   const { code } = await makeLinks(user, plan);
   await device.installSite('/following');
-  await device.type('following.code', ` ${code!.toLowerCase()} `);
+  await device.type('following.code', ` ${code.toLowerCase()} `);
   await device.tap('following.submit');
   await expect(device.find('dashboard.connection')).toHaveText('Heard from the server just now');
   await expect(device.find('dashboard.checkedIn')).toContainText(/3\d\smin ago/);

@@ -1,7 +1,7 @@
 import { edit } from '../support/commands';
+import { changePlan, runRace, savePlan } from '../support/serverPlans';
 import { findAccessFaults } from './support/axe';
 import { expect, test } from './support/fixtures';
-import { changePlan, runRace, savePlan } from './support/plans';
 
 test('an offline edit that meets another shows both versions, and both can be kept', async ({
   runner,

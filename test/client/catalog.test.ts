@@ -8,7 +8,7 @@ import { importCourse } from '@pace/server/catalog/importCourse';
 import { createStore, type Atom } from 'jotai/vanilla';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
 import { bundledCourse, catalogOf } from '../support/catalog';
-import { createTestDevice, type TestDevice } from '../support/device';
+import { createTestDevice, recordRequests, type TestDevice } from '../support/device';
 import { writeMadeUpCourse } from '../support/madeUpCourse';
 import { startTestServer, type TestServer } from '../support/server';
 
@@ -61,14 +61,11 @@ test('a course opens offline from the bundle, takes the server’s rows, and kee
 });
 
 test('rows are downloaded only for a course that is opened and has changed', async () => {
-  const paths = new Set<string>();
-  device.network.intercept((url, init) => {
-    paths.add(new URL(url).pathname);
-    return fetch(url, init);
-  });
+  const requests = recordRequests(device);
   const { catalog, watch } = startApp();
   await expect.poll(watch(catalog.courseAtom('transvulcania'))).toMatchObject(withFinishers(200));
   await expect.poll(watch(catalog.courseAtom('newcomer'))).toMatchObject(withFinishers(61));
+  const paths = new Set(requests.map(({ path }) => path));
   expect([...paths]).toEqual(['/catalog', '/catalog/courses/newcomer']);
 });
 

@@ -3,8 +3,9 @@ import { LISTENER_NAME } from '@pace/server/database/notifications';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { arrive, DELETE_DRAFT, edit, remove, start } from '../support/commands';
+import { recordRequests } from '../support/device';
 import { openRunnerApp } from '../support/runnerApp';
-import { recordRequests, useSyncFixture } from '../support/syncFixture';
+import { useSyncFixture } from '../support/syncFixture';
 
 const fixture = useSyncFixture();
 

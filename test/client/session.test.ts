@@ -3,8 +3,8 @@ import { createClient, type Client } from '@pace/client/client';
 import { OfflineError, SessionExpiredError } from '@pace/client/http/errors';
 import { accountDatabaseName } from '@pace/client/storage/accountDatabase';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { createTestDevice, type TestDevice } from '../support/device';
-import { makeContent, makeCourse } from '../support/plans';
+import { create } from '../support/commands';
+import { createTestDevice, recordRequests, type TestDevice } from '../support/device';
 import { startTestServer, TEST_PASSWORD, type TestServer } from '../support/server';
 
 let server: TestServer;
@@ -36,18 +36,11 @@ async function signUpOnDevice() {
   return { device, client, form, id };
 }
 
-function addPlan(client: Client) {
-  const change = { type: 'plan.create', course: makeCourse(), content: makeContent() } as const;
-  return accountOf(client).plans.change(randomUUID(), change);
-}
+const addPlan = (client: Client) => accountOf(client).plans.change(randomUUID(), create());
 
-function watchPaths({ network }: TestDevice) {
-  const paths: string[] = [];
-  network.intercept((url, init) => {
-    paths.push(new URL(url).pathname);
-    return fetch(url, init);
-  });
-  return paths;
+function watchPaths(device: TestDevice) {
+  const requests = recordRequests(device);
+  return () => requests.map(({ path }) => path);
 }
 
 test('the session survives a restart with no signal, and tokens rest only in the keychain', async () => {
@@ -66,7 +59,7 @@ test('requests that meet a 401 together share one refresh', async () => {
   await server.expireAccessTokens();
   const read = () => client.session.apiFor(id).request({ method: 'GET', path: '/account' });
   await Promise.all([read(), read(), read()]);
-  expect(paths.filter((path) => path === '/auth/refresh')).toHaveLength(1);
+  expect(paths().filter((path) => path === '/auth/refresh')).toHaveLength(1);
 });
 
 test('an expired session keeps taking work, and sends it after the next sign-in', async () => {
@@ -171,7 +164,7 @@ describe('usage data', () => {
     await addPlan(client);
     device.network.setConnected(true);
     await expect.poll(rowsOf('usage_events', id)).toMatchObject([{ name: 'plan_exported' }]);
-    expect(paths.join(' ')).toMatch(/^(?!.*\/usage.*\/commands).*\/commands.*\/usage/);
+    expect(paths().join(' ')).toMatch(/^(?!.*\/usage.*\/commands).*\/commands.*\/usage/);
   });
 
   test('is neither kept nor sent once switched off', async () => {
@@ -183,6 +176,6 @@ describe('usage data', () => {
     client.usage.track('plan_shared');
     device.network.setConnected(true);
     await expect.poll(() => [...device.quickStore.entries].join()).not.toContain('plan_');
-    expect(paths).not.toContain('/usage');
+    expect(paths()).not.toContain('/usage');
   });
 });

@@ -6,9 +6,10 @@ import { digest } from '@pace/server/secrets';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { WebSocket } from 'ws';
+import { arrive, start } from '../support/commands';
 import { dumpDatabase, tablesHolding } from '../support/dumpDatabase';
-import { makeContent, makeCourse } from '../support/plans';
 import { startTestServer, type TestServer, type TestUser } from '../support/server';
+import { sharePlan } from '../support/sharing';
 
 let server: TestServer;
 
@@ -82,26 +83,8 @@ describe('usage data', () => {
 });
 
 describe('deleting an account', () => {
-  async function shareLiveRace({ call }: TestUser) {
-    const [plan_id, at, course] = [randomUUID(), '2027-06-26T12:00:00.000Z', makeCourse()];
-    const record = { station_id: course.stations[0]!.id, source: 'tap', replaces_record_ids: [] };
-    const commands = [
-      { type: 'plan.create', course, content: makeContent() },
-      { type: 'race.start', started_at: at, gun_at: at },
-      { type: 'record.add', kind: 'arrival', at: '2027-06-26T15:00:00.000Z', ...record },
-      { type: 'record.add', kind: 'departure', at: '2027-06-26T15:05:00.000Z', ...record },
-    ].map((change) => ({
-      ...change,
-      id: randomUUID(),
-      plan_id,
-      issued_at: at,
-      issued_offline: false,
-    }));
-    await call('POST', `/plans/${plan_id}/commands`, { commands });
-    await call('PUT', `/plans/${plan_id}/links/crew`);
-    const { code } = (await call('PUT', `/plans/${plan_id}/links/follow`)).body;
-    return { planId: plan_id, code };
-  }
+  const shareLiveRace = (user: TestUser) =>
+    sharePlan(user, start(), arrive(1, 180), { ...arrive(1, 185), kind: 'departure' });
 
   /** The counts for a network address, and pg-boss's own upkeep, belong to no account. */
   async function dumpWhatUsersOwn() {
@@ -117,7 +100,7 @@ describe('deleting an account', () => {
 
     const user = await server.signUp({ display_name: 'Leaving Runner' });
     const { id, email, password, call } = user;
-    const { planId, code } = await shareLiveRace(user);
+    const { plan, code } = await shareLiveRace(user);
     await friend.call('PUT', `/shares/${code}/follows/${randomUUID()}`);
     await call('PUT', `/shares/${friendsRace.code}/follows/${randomUUID()}`);
     await call('PUT', `/race-requests/${randomUUID()}`, {
@@ -134,7 +117,7 @@ describe('deleting an account', () => {
     const dashboard = new WebSocket(`${server.url}/shares/${code}/stream`);
     await once(dashboard, 'message');
 
-    const traces = [id, email, digest(id), digest(email), planId, code, 'Leaving Runner'];
+    const traces = [id, email, digest(id), digest(email), plan.id, code, 'Leaving Runner'];
     expect(await tablesHolding(server.db, ...traces)).toEqual(
       expect.arrayContaining([
         ...['profiles', 'sessions', 'mailed_codes', 'throttles', 'usage_events', 'race_requests'],

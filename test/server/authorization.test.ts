@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { once } from 'node:events';
 import type { Plan } from '@pace/core/plan/types';
-import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { WebSocket } from 'ws';
 import { arrive, create, everyChange, makeCommand, start } from '../support/commands';
+import { dumpDatabase } from '../support/dumpDatabase';
 import { startTestServer, type Call, type TestServer, type TestUser } from '../support/server';
+import { changePlan, makeLinks, pushChanges } from '../support/serverPlans';
 
 /** Any route that is not listed here must refuse a request with no session. */
 const OPEN_ROUTES = [
@@ -50,11 +51,6 @@ let owner: TestUser;
 let plan: Plan;
 let secrets: string[];
 
-const commandsFor = (changes) =>
-  changes.map((change) => makeCommand(change, { plan_id: ids.planId }));
-const push = (call: Call, changes) =>
-  call('POST', `/plans/${ids.planId}/commands`, { commands: commandsFor(changes) });
-
 function listRoutes({ fastify }) {
   fastify.addHook('onRoute', ({ method, url }) => {
     for (const verb of [method].flat()) if (verb !== 'HEAD') routes.push(`${verb} ${url}`);
@@ -67,10 +63,10 @@ beforeAll(async () => {
   unsubscribe('fastify.initialization', listRoutes);
 
   owner = await server.signUp({ display_name: PRIVATE });
-  plan = (await push(owner.call, [create({ name: PRIVATE }), start(), arrive(1, 170)])).body.current
-    .plan;
-  await owner.call('PUT', `/plans/${ids.planId}/links/crew`);
-  const { code, crew_secret } = (await owner.call('PUT', `/plans/${ids.planId}/links/follow`)).body;
+  // The mail's code is stored as it is sent, which would otherwise change rows under a test.
+  await server.inbox.next(owner.email);
+  plan = await changePlan(owner, ids.planId, create({ name: PRIVATE }), start(), arrive(1, 170));
+  const { code, crew_secret } = await makeLinks(owner, plan);
   const follow = await owner.call('PUT', `/shares/${code}/follows/${ids.followId}`);
   const request = await owner.call('PUT', `/race-requests/${ids.id}`, {
     ...RACE_REQUEST,
@@ -83,15 +79,8 @@ afterAll(() => server.close());
 
 /** Every row of every table that names the owner or their plan. */
 async function ownersRows() {
-  const tables = (await server.db.introspection.getTables()).filter(
-    ({ schema }) => schema === 'public',
-  );
-  const everyRow = sql.join(
-    tables.map(({ name }) => sql`SELECT each::text AS text FROM ${sql.table(name)} each`),
-    sql` UNION ALL `,
-  );
-  const query = sql`SELECT text FROM (${everyRow}) everything WHERE text ~ ${`${owner.id}|${plan.id}`} ORDER BY text`;
-  return (await query.execute(server.db)).rows;
+  const rows = Object.values(await dumpDatabase(server.db)).flat();
+  return rows.filter((row) => row.includes(owner.id) || row.includes(plan.id)).sort();
 }
 
 /** With the owner's ids in the address, and a body that every route finds something in. */
@@ -109,7 +98,7 @@ function callWithOwnersIds(call: Call, route: string) {
     id: owner.id,
     user_id: owner.id,
     owner_id: owner.id,
-    commands: commandsFor([arrive(2, 470)]),
+    commands: [makeCommand(arrive(2, 470), { plan_id: plan.id })],
     plans: [{ id: plan.id, tag: null }],
     events: [
       { id: randomUUID(), user_id: owner.id, name: 'plan_created', occurred_on: '2027-06-26' },
@@ -155,8 +144,8 @@ test("every command on another user's plan is rejected, and refused with no sess
   const before = await ownersRows();
   const other = await server.signUp();
   for (const change of Object.values(everyChange(plan))) {
-    expect((await push(server.call, [change])).status).toBe(401);
-    expect((await push(other.call, [change])).body).toMatchObject({
+    expect((await pushChanges(server, plan.id, change)).status).toBe(401);
+    expect((await pushChanges(other, plan.id, change)).body).toMatchObject({
       verdicts: [{ verdict: 'rejected', reason: 'plan_gone' }],
       current: null,
     });
@@ -175,10 +164,7 @@ test("the stream takes a ticket once, and tells of nobody else's plans", async (
     expect(refused.notices).toEqual([]);
   }
 
-  await push(owner.call, [arrive(2, 470)]);
-  const plan_id = randomUUID();
-  await other.call('POST', `/plans/${plan_id}/commands`, {
-    commands: [makeCommand(create(), { plan_id })],
-  });
-  await expect.poll(() => notices).toMatchObject([{ digest: '0' }, { id: plan_id }]);
+  await changePlan(owner, plan.id, arrive(2, 470));
+  const { id } = await changePlan(other, randomUUID(), create());
+  await expect.poll(() => notices).toMatchObject([{ digest: '0' }, { id }]);
 });

@@ -15,11 +15,12 @@ import { seedCatalog } from '@pace/server/catalog/seed';
 import { loadPlan } from '@pace/server/sync/loadPlan';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { changePlan, runRace } from '../browser/support/plans';
+import { withDatabaseName } from '../../dev/database';
 import { catalogOf } from '../support/catalog';
 import { writeMadeUpCourse, type MadeUpCourse } from '../support/madeUpCourse';
 import { SCHEDULE } from '../support/planChecks';
 import { startTestServer, type TestServer } from '../support/server';
+import { changePlan, runRace } from '../support/serverPlans';
 
 let server: TestServer;
 let scratchDir: string;
@@ -181,7 +182,7 @@ test('the command reports progress and impossible times, and goes on past a refu
 
 test('the command reads a file with no database, and says so when it needs one', async () => {
   const dir = await writeMadeUpCourse(scratchDir, { slug: 'timer' });
-  const missingUrl = `${server.databaseUrl}_missing`;
+  const missingUrl = withDatabaseName(server.databaseUrl, 'pace_test_missing');
   const [read, imported] = await Promise.all([
     runCommand(['read', join(dir, 'results-2026.csv'), '--course', dir], missingUrl),
     runCommand(['import', dir], missingUrl),

@@ -3,6 +3,8 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { bundledCourse, catalogOf } from '../support/catalog';
 import { arrive, create, everyChange, makeCommand, start } from '../support/commands';
 import { startTestServer, type TestServer, type TestUser } from '../support/server';
+import { changePlan } from '../support/serverPlans';
+import { sharePlan } from '../support/sharing';
 
 const SLUG = 'western-states-100';
 const ODD_VALUES = [undefined, null, true, -1e308, 0.5, 'a\0b', '\ud83d', [[]], { toString: 1 }];
@@ -33,15 +35,9 @@ function push(planId: string, commands: unknown[]) {
   return user.call('POST', `/plans/${planId}/commands`, { commands });
 }
 
-async function savePlan(...changes) {
-  const plan_id = randomUUID();
-  const commands = [create(), ...changes].map((change) => makeCommand(change, { plan_id }));
-  return (await push(plan_id, commands)).body.current.plan;
-}
-
 test('no odd field in a body makes the server fail', async () => {
-  const { id: planId } = await savePlan();
-  const { crew_secret } = (await user.call('PUT', `/plans/${planId}/links/crew`)).body;
+  const { plan, secret } = await sharePlan(user);
+  const planId = plan.id;
   const [email, code, password] = ['odd@example.com', '12345678', 'password'];
   const request = { race_name: 'R', year: 2027, distance_label: '50K', source_note: 'Timer' };
   const bodies = {
@@ -70,15 +66,15 @@ test('no odd field in a body makes the server fail', async () => {
   for (const [route, sound] of Object.entries(bodies)) {
     const [method, path] = route.split(' ');
     for (const body of spoilings(sound)) {
-      const { status } = await user.call(method, path, body, { 'x-crew-secret': crew_secret });
+      const { status } = await user.call(method, path, body, { 'x-crew-secret': secret });
       expect(status, `${route} ${JSON.stringify(body)}`).toBeLessThan(500);
     }
   }
 });
 
 test('no odd id in an address or a header makes the server fail', async () => {
-  const { id } = await savePlan();
-  const { code } = (await user.call('PUT', `/plans/${id}/links/follow`)).body;
+  const { plan, code } = await sharePlan(user);
+  const { id } = plan;
   const routes = [
     'GET /catalog/courses/*',
     'GET /catalog/courses/*/history',
@@ -106,7 +102,7 @@ test('no odd id in an address or a header makes the server fail', async () => {
 });
 
 test('a command with an odd field gets a verdict, so it never blocks the outbox', async () => {
-  const plan = await savePlan(start(), arrive(1, 170));
+  const plan = await changePlan(user, randomUUID(), create(), start(), arrive(1, 170));
   const { 'plan.create': creation, ...changes } = everyChange(plan);
   for (const change of Object.values(changes)) {
     const commands = spoilings(change).map((spoilt) => makeCommand(spoilt, { plan_id: plan.id }));

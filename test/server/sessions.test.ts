@@ -75,7 +75,7 @@ describe('on the website', () => {
 });
 
 describe('on a phone', () => {
-  test('a refresh token stays valid until its successor is used', async () => {
+  test('a refresh can be repeated after a lost reply, but not once its new token has been used', async () => {
     const { tokens } = await server.signUp();
     const lost = (await refresh(tokens)).body;
     const received = (await refresh(tokens)).body;

@@ -15,7 +15,7 @@ import {
   vi,
 } from 'vitest';
 import { WebSocket, WebSocketServer } from 'ws';
-import { savePlan } from '../browser/support/plans';
+import { savePlan } from '../support/serverPlans';
 import { catalogOf } from '../support/catalog';
 import { arrive, DELETE_DRAFT, edit, start } from '../support/commands';
 import { dropBothListeners } from '../support/listeners';

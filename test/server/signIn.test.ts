@@ -1,8 +1,13 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { tablesHolding } from '../support/dumpDatabase';
-import { createCall, startTestServer, TEST_PASSWORD, type TestServer } from '../support/server';
+import {
+  createCall,
+  NEW_PASSWORD,
+  startTestServer,
+  TEST_PASSWORD,
+  type TestServer,
+} from '../support/server';
 
-const NEW_PASSWORD = 'river crossing at dusk';
 let server: TestServer;
 
 beforeAll(async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { replayCommands } from '@pace/core/sync/applyCommand';
 import { SYNC_LIMITS } from '@pace/core/sync/limits';
 import { RUNNER } from '@pace/core/sync/records';
+import { MS_PER_DAY } from '@pace/core/time/instant';
 import { loadPlan } from '@pace/server/sync/loadPlan';
 import { purgeDeletedPlans } from '@pace/server/sync/purge';
 import { sql } from 'kysely';
@@ -18,7 +19,6 @@ import {
 } from '../support/commands';
 import { startTestServer, type TestServer, type TestUser } from '../support/server';
 
-const DAY_MS = 86_400_000;
 let server: TestServer;
 let user: TestUser;
 
@@ -45,7 +45,8 @@ function newPlan() {
   return { id, command, post, send, run: (...changes) => send(...changes.map(command)) };
 }
 
-const purgeAfterDays = (days) => purgeDeletedPlans(server.db, new Date(Date.now() + days * DAY_MS));
+const purgeAfterDays = (days) =>
+  purgeDeletedPlans(server.db, new Date(Date.now() + days * MS_PER_DAY));
 
 test('the tables give back exactly the plan that a device works out', async () => {
   const { id, command, send } = newPlan();

@@ -24,3 +24,21 @@ export function createTestDevice(serverUrl: string, { frozenClock = false } = {}
     },
   };
 }
+
+interface SentRequest {
+  path: string;
+  body: string;
+}
+
+/** Gives the list that the device's requests are added to, as `answer` gets them. */
+export function recordRequests(
+  { network }: TestDevice,
+  answer: typeof fetch = fetch,
+): SentRequest[] {
+  const requests: SentRequest[] = [];
+  network.intercept((url, init) => {
+    requests.push({ path: new URL(url).pathname, body: String(init.body) });
+    return answer(url, init);
+  });
+  return requests;
+}

@@ -10,6 +10,7 @@ import { createScratchDatabase } from './database';
 import { openInbox, type Inbox } from './inbox';
 
 export const TEST_PASSWORD = 'granite switchback 42';
+export const NEW_PASSWORD = 'river crossing at dusk';
 
 /** Every test and benchmark comes from one address, so the limits for an address are lifted. */
 export const LIFTED_LIMITS = {

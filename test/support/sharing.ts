@@ -1,33 +1,26 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import type { Plan } from '@pace/core/plan/types';
 import type { FollowerView, LinkKind } from '@pace/core/sharing/types';
 import { completeMessage, type WireMessage } from '@pace/core/sharing/wire';
 import type { PlanChange } from '@pace/core/sync/commands';
 import { onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
-import { create, makeCommand } from './commands';
+import { create } from './commands';
 import type { TestUser } from './server';
+import { changePlan, makeLinks } from './serverPlans';
 
 export type SharedPlan = Awaited<ReturnType<typeof sharePlan>>;
 
 /** A new plan on the server, with both of its links. */
 export async function sharePlan(user: TestUser, ...changes: PlanChange[]) {
   const planId = randomUUID();
-  async function change(...more: PlanChange[]): Promise<Plan> {
-    const commands = more.map((one) => makeCommand(one, { plan_id: planId }));
-    const { body } = await user.call('POST', `/plans/${planId}/commands`, { commands });
-    const refusal = body.verdicts.find(({ verdict }: { verdict: string }) => verdict !== 'applied');
-    if (refusal) throw new Error(refusal.message);
-    return body.current?.plan;
-  }
+  const change = (...more: PlanChange[]) => changePlan(user, planId, ...more);
   const plan = await change(create(), ...changes);
-  await user.call('PUT', `/plans/${planId}/links/follow`);
-  const { body } = await user.call('PUT', `/plans/${planId}/links/crew`);
+  const { code, crew_secret } = await makeLinks(user, plan);
   return {
     plan,
-    code: body.code as string,
-    secret: body.crew_secret as string,
+    code,
+    secret: crew_secret,
     change,
     revoke: (kind: LinkKind) => user.call('DELETE', `/plans/${planId}/links/${kind}`),
     readLinks: async () => (await user.call('GET', `/plans/${planId}/links`)).body,

@@ -3,11 +3,6 @@ import { createTestDevice, type TestDevice } from './device';
 import { openRunnerApp, type RunnerApp } from './runnerApp';
 import { startTestServer, type TestServer, type TestUser } from './server';
 
-export interface SentRequest {
-  path: string;
-  body: string;
-}
-
 export type RunnerDevice = TestDevice & RunnerApp;
 
 /** A server for the file, and for each test an account to open devices on. Their clocks are frozen. */
@@ -44,17 +39,4 @@ export function useSyncFixture() {
   });
   afterAll(() => fixture.server.close());
   return fixture;
-}
-
-/** Gives the list that the device's requests are added to, as `answer` gets them. */
-export function recordRequests(
-  { network }: TestDevice,
-  answer: typeof fetch = fetch,
-): SentRequest[] {
-  const requests: SentRequest[] = [];
-  network.intercept((url, init) => {
-    requests.push({ path: new URL(url).pathname, body: String(init.body) });
-    return answer(url, init);
-  });
-  return requests;
 }

@@ -1,9 +1,12 @@
 import type { Device } from '../driver';
-import { COURSE, MINUTE_MS, typedClock } from '../westernStates';
+import { COURSE, isInRepeatedHour, MINUTE_MS, typedClock } from '../westernStates';
 
 /** Fills in and sends the open time form. */
 export async function submitTime(device: Device, epochMs: number) {
   await device.type('moment.time', typedClock(epochMs));
+  if (isInRepeatedHour(epochMs)) {
+    await device.tap(`moment.day.${new Date(epochMs - (epochMs % MINUTE_MS)).toISOString()}`);
+  }
   await device.tap('moment.save');
 }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { contentOf } from '@pace/core/plan/create';
 import type { Plan } from '@pace/core/plan/types';
 import type { TestUser } from '../../support/server';
-import { changePlan, makeLinks, runRace } from './plans';
+import { changePlan, makeLinks, runRace } from '../../support/serverPlans';
 
 export interface Stop {
   screen: string;

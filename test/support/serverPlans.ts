@@ -5,8 +5,9 @@ import type { Plan, PlanContent, RaceOutcome } from '@pace/core/plan/types';
 import type { PlanChange } from '@pace/core/sync/commands';
 import type { PushReply } from '@pace/core/sync/protocol';
 import { addMinutes, toInstant } from '@pace/core/time/instant';
-import { bundledCourse } from '../../support/catalog';
-import type { TestUser } from '../../support/server';
+import { bundledCourse } from './catalog';
+import { makeCommand } from './commands';
+import type { TestUser } from './server';
 
 export const WESTERN_STATES = {
   slug: 'western-states-100',
@@ -17,16 +18,33 @@ export const UTMB = { slug: 'utmb', targetMin: 40 * 60, race_date: '2027-08-27' 
 
 export type PlanRecipe = typeof WESTERN_STATES & Partial<PlanContent>;
 
+/** A time is stamped as if tapped at that moment, so that a test's next tap is never a bounce. */
+function stamp(change: PlanChange, plan_id: string) {
+  const issued_at = change.type === 'record.add' ? change.at : toInstant(Date.now());
+  return makeCommand(change, { plan_id, issued_at });
+}
+
+/** Gives the server's reply, whatever it is. */
+export function pushChanges(
+  { call }: Pick<TestUser, 'call'>,
+  planId: string,
+  ...changes: PlanChange[]
+) {
+  const commands = changes.map((change) => stamp(change, planId));
+  return call('POST', `/plans/${planId}/commands`, { commands });
+}
+
 /** Changes a plan on the server, as another of the user's devices would. */
-export async function changePlan(user: TestUser, planId: string, ...changes: PlanChange[]) {
-  const stamp = { plan_id: planId, issued_at: toInstant(Date.now()), issued_offline: false };
-  const commands = changes.map((change) => ({ ...change, ...stamp, id: randomUUID() }));
-  const { body } = await user.call('POST', `/plans/${planId}/commands`, { commands });
-  const { verdicts, current } = body as PushReply;
-  if (!current || verdicts.some(({ verdict }) => verdict !== 'applied')) {
-    throw new Error(`The server refused a change: ${JSON.stringify(verdicts ?? body)}`);
+export async function changePlan(
+  user: TestUser,
+  planId: string,
+  ...changes: PlanChange[]
+): Promise<Plan> {
+  const { status, body } = await pushChanges(user, planId, ...changes);
+  if (status !== 200 || (body as PushReply).verdicts.some(({ verdict }) => verdict !== 'applied')) {
+    throw new Error(`The server refused a change: ${JSON.stringify(body.verdicts ?? body)}`);
   }
-  return current.plan;
+  return body.current?.plan;
 }
 
 /** Saves a generated plan on the server. Open it at `/plan/${plan.id}`. */
