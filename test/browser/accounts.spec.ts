@@ -49,6 +49,7 @@ test('a typed code and a reset each sign in, and another tab follows in and out'
 }) => {
   const email = `${randomUUID()}@example.com`;
   const otherTab = await device.openTab('/sign-in');
+  await page.bringToFront();
   await page.goto('/sign-in');
   await device.type('signIn.email', email);
   await device.tap('signIn.magicLink');

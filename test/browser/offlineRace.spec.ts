@@ -24,6 +24,7 @@ async function storedTimes(server: TestServer, ownerId: string) {
 
 /** Returns the time that the station's row then shows. */
 async function arrive(tab: Tab, seq: number) {
+  await tab.page.bringToFront();
   await tab.tap('live.arrived');
   await expect(tab.find(`race.row.${seq}.actual.detail`)).toHaveText(/ahead|behind|on plan/);
   return tab.read(`race.row.${seq}.actual`);

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { replayCommands } from '@pace/core/sync/applyCommand';
 import { SYNC_LIMITS } from '@pace/core/sync/limits';
 import { RUNNER } from '@pace/core/sync/records';
-import { MS_PER_DAY } from '@pace/core/time/instant';
 import { loadPlan } from '@pace/server/sync/loadPlan';
 import { purgeDeletedPlans } from '@pace/server/sync/purge';
 import { sql } from 'kysely';
@@ -45,8 +44,13 @@ function newPlan() {
   return { id, command, post, send, run: (...changes) => send(...changes.map(command)) };
 }
 
-const purgeAfterDays = (days) =>
-  purgeDeletedPlans(server.db, new Date(Date.now() + days * MS_PER_DAY));
+/** By the database's clock, which dates a deletion. */
+async function purgeAfterDays(days) {
+  const { rows } = await sql`SELECT now() + make_interval(days => ${days}) AS later`.execute(
+    server.db,
+  );
+  await purgeDeletedPlans(server.db, rows[0].later);
+}
 
 test('the tables give back exactly the plan that a device works out', async () => {
   const { id, command, send } = newPlan();

@@ -5,7 +5,7 @@ import { SERVER_MARK_HEADER } from '@pace/core/http/protocol';
 import { WebSocket } from 'ws';
 import type { Ledger } from './ledger';
 
-export interface Exchange {
+interface Exchange {
   sender: string;
   url: string;
   init: RequestInit;

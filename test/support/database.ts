@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { chooseDatabaseUrl, runStatement, withDatabaseName } from '../../dev/database';
 
-export interface ScratchDatabase {
+interface ScratchDatabase {
   name: string;
   url: string;
   drop(): Promise<void>;

@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import { startMailCatcher, type CaughtMail, type MailCatcher } from '../../dev/mailCatcher';
 
-export interface CodeMail extends CaughtMail {
+interface CodeMail extends CaughtMail {
   code: string;
   link: string;
 }

@@ -13,7 +13,7 @@ export const TEST_PASSWORD = 'granite switchback 42';
 export const NEW_PASSWORD = 'river crossing at dusk';
 
 /** Every test and benchmark comes from one address, so the limits for an address are lifted. */
-export const LIFTED_LIMITS = {
+const LIFTED_LIMITS = {
   LIMIT_REQUESTS_PER_MINUTE: '100000000',
   LIMIT_AUTH_ATTEMPTS_PER_HOUR: '100000000',
   LIMIT_SOCKETS_PER_ADDRESS: '100000',

@@ -16,7 +16,7 @@ export const WESTERN_STATES = {
 };
 export const UTMB = { slug: 'utmb', targetMin: 40 * 60, race_date: '2027-08-27' };
 
-export type PlanRecipe = typeof WESTERN_STATES & Partial<PlanContent>;
+type PlanRecipe = typeof WESTERN_STATES & Partial<PlanContent>;
 
 /** A time is stamped as if tapped at that moment, so that a test's next tap is never a bounce. */
 function stamp(change: PlanChange, plan_id: string) {

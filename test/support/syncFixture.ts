@@ -3,7 +3,7 @@ import { createTestDevice, type TestDevice } from './device';
 import { openRunnerApp, type RunnerApp } from './runnerApp';
 import { startTestServer, type TestServer, type TestUser } from './server';
 
-export type RunnerDevice = TestDevice & RunnerApp;
+type RunnerDevice = TestDevice & RunnerApp;
 
 /** A server for the file, and for each test an account to open devices on. Their clocks are frozen. */
 export function useSyncFixture() {

@@ -5,8 +5,6 @@ import { pipeline } from 'node:stream';
 const NO_PASSWORD_NEEDED = Buffer.from([5, 0]);
 const CONNECTED = Buffer.from([5, 0, 0, 1, 0, 0, 0, 0, 0, 0]);
 
-export type Cable = Awaited<ReturnType<typeof layCable>>;
-
 /**
  * A SOCKS5 proxy that is one browser's only way out, and leads only to the given addresses.
  * Playwright's offline mode spares open WebSockets and service workers; a cut cable spares nothing.

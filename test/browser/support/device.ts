@@ -5,7 +5,7 @@ import type { TestUser } from '../../support/server';
 import { layCable } from './cable';
 import { driveTab } from './tab';
 
-export const PHONE = { width: 390, height: 844 };
+const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1280, height: 800 };
 
 /** Chromium logs these however well the app takes them. */

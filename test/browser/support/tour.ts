@@ -4,7 +4,7 @@ import type { Plan } from '@pace/core/plan/types';
 import type { TestUser } from '../../support/server';
 import { changePlan, makeLinks, runRace } from '../../support/serverPlans';
 
-export interface Stop {
+interface Stop {
   screen: string;
   /** Test ids to tap, from the stop before. The last one opens the screen. */
   taps: string[];
