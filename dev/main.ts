@@ -1,11 +1,14 @@
 import { runUntilStopped } from '@pace/server/process';
 import { startServer } from '@pace/server/server';
 import { readSettings, SetupError } from '@pace/server/settings';
+import { parseArgs } from 'node:util';
 import { bundledCatalog } from '../catalog/index';
 import { createDatabaseIfMissing, chooseDatabaseUrl } from './database';
 import { DEMO_PATH, serveDemo } from './demo';
 import { startMailCatcher, type CaughtMail } from './mailCatcher';
-import { serveDevWebsite } from './website';
+import { buildWebsite, serveDevWebsite } from './website';
+
+const { built } = parseArgs({ options: { built: { type: 'boolean' } } }).values;
 
 function printMail({ to, subject, text }: CaughtMail): void {
   console.log(`\nMail to ${to}: ${subject}\n${text.trim().replace(/^/gm, '  | ')}\n`);
@@ -30,7 +33,7 @@ await runUntilStopped(async () => {
   await createDatabaseIfMissing(settings.databaseUrl).catch(explainDatabaseFault);
   const server = await startServer({
     settings,
-    website: serveDevWebsite,
+    website: built ? await buildWebsite() : serveDevWebsite,
     bundledCatalog,
     extraRoutes: serveDemo,
   });
@@ -40,5 +43,6 @@ await runUntilStopped(async () => {
   console.log(`\nPace Planner is running at ${settings.publicUrl}`);
   console.log(`Demo of a race, replayed at speed: ${settings.publicUrl}${DEMO_PATH}`);
   console.log('Mail is not delivered. It is printed here.');
+  if (!built) console.log('To install the site or start it offline, use: npm run dev -- --built');
   return { close: () => server.close().then(mailCatcher.close) };
 });

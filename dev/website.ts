@@ -1,9 +1,20 @@
+import { staticWebsite } from '@pace/server/website/staticWebsite';
+import type { Website } from '@pace/server/website/website';
 import type { FastifyInstance } from 'fastify';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
-import { createServer as createVite } from 'vite';
+import { build, createServer as createVite } from 'vite';
+
+const root = fileURLToPath(new URL('../apps/web', import.meta.url));
+
+/** The website as it ships, which can be installed and starts with no network. */
+export async function buildWebsite(): Promise<Website> {
+  const outDir = fileURLToPath(new URL('../.cache/website', import.meta.url));
+  await build({ root, logLevel: 'warn', build: { outDir } });
+  return staticWebsite(outDir);
+}
 
 /** Serves the website from its source, with hot reloading, on the API's own port. */
 export async function serveDevWebsite(app: FastifyInstance): Promise<void> {
@@ -13,7 +24,7 @@ export async function serveDevWebsite(app: FastifyInstance): Promise<void> {
   const clientPort = (reloadServer.address() as AddressInfo).port;
 
   const vite = await createVite({
-    root: fileURLToPath(new URL('../apps/web', import.meta.url)),
+    root,
     logLevel: 'warn',
     clearScreen: false,
     server: { middlewareMode: true, ws: { server: reloadServer, clientPort } },
