@@ -77,6 +77,7 @@ export function makeContent(overrides: Partial<PlanContent> = {}): PlanContent {
       station_id: testId(101 + index),
       planned_elapsed_min: planned,
       estimated: false,
+      edited: false,
     })),
   });
   return { ...content, ...overrides };
