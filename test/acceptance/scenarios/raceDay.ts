@@ -12,7 +12,7 @@ import {
 } from '../screens/liveRace';
 import { buildPlan, readPlannedMin } from '../screens/planning';
 import { storedCheckIns, storedPlan } from '../stored';
-import { dayAndClock, MINUTE_MS, minutesFrom, toElapsed } from '../westernStates';
+import { dayAndClock, isInRepeatedHour, MINUTE_MS, minutesFrom, toElapsed } from '../westernStates';
 
 function assertStoredStatus(world: World, email: string, status: string) {
   return eventually(async () => assert.equal((await storedPlan(world, email)).status, status));
@@ -97,7 +97,9 @@ export async function manualTimeValidation(world: World) {
   await enterArrival(device, 1, firstArrivalMs);
 
   await device.longPress('live.arrived');
-  await submitTime(device, firstArrivalMs - 10 * MINUTE_MS);
+  // A time in an hour that comes twice could rightly be taken for the later one.
+  const tooEarlyMin = isInRepeatedHour(firstArrivalMs - 10 * MINUTE_MS) ? 130 : 10;
+  await submitTime(device, firstArrivalMs - tooEarlyMin * MINUTE_MS);
   const rule = `Type a time after ${dayAndClock(firstArrivalMs)} (Lyon Ridge) and not in the future.`;
   await assertText(device, 'moment.time.error', rule);
 
