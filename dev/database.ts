@@ -1,5 +1,5 @@
+import { readDatabaseUrl } from '@pace/server/settings';
 import { existsSync } from 'node:fs';
-import { userInfo } from 'node:os';
 import pg from 'pg';
 
 /** Where Debian's and Homebrew's PostgreSQL let the OS user in without a password. */
@@ -13,10 +13,7 @@ function localDatabaseUrl(name: string): string {
 
 /** DATABASE_URL, or else the local PostgreSQL; as the OS user, unless another is named. */
 export function chooseDatabaseUrl(localName: string): string {
-  const url = process.env.DATABASE_URL || localDatabaseUrl(localName);
-  // pg reads `$USER`, which may be unset.
-  const { user = userInfo().username } = new pg.Client(url);
-  return `${url}${url.includes('?') ? '&' : '?'}user=${encodeURIComponent(user)}`;
+  return readDatabaseUrl({ DATABASE_URL: process.env.DATABASE_URL || localDatabaseUrl(localName) });
 }
 
 /** Another database on the same server. */

@@ -1,4 +1,6 @@
 import ipaddr from 'ipaddr.js';
+import { userInfo } from 'node:os';
+import pg from 'pg';
 import { number, object, string, ValidationError } from 'yup';
 
 export interface Limits {
@@ -95,9 +97,26 @@ function splitList(text = ''): string[] {
   return text.split(/[\s,]+/).filter(Boolean);
 }
 
+function namesUser(databaseUrl: string): boolean {
+  try {
+    return Boolean(new pg.Client(databaseUrl).user);
+  } catch (error) {
+    throw new SetupError(
+      `DATABASE_URL cannot be read (${(error as Error).message}). Percent-encode any sign in its password.`,
+    );
+  }
+}
+
+/** No user means the OS user, as it does to psql. pg reads `$USER`, which may be unset. */
+function withUser(databaseUrl: string): string {
+  if (namesUser(databaseUrl)) return databaseUrl;
+  const user = encodeURIComponent(userInfo().username);
+  return `${databaseUrl}${databaseUrl.includes('?') ? '&' : '?'}user=${user}`;
+}
+
 /** For the maintainer's commands, which need nothing but the database. */
 export function readDatabaseUrl(environment: Environment): string {
-  return validate(environmentSchema.pick(['DATABASE_URL']), environment).DATABASE_URL;
+  return withUser(validate(environmentSchema.pick(['DATABASE_URL']), environment).DATABASE_URL);
 }
 
 /** Names every setting that is missing or malformed, all at once. */
@@ -105,7 +124,7 @@ export function readSettings(environment: Environment): Settings {
   const values = validate(environmentSchema, environment);
   const publicUrl = new URL(values.PUBLIC_URL);
   return {
-    databaseUrl: values.DATABASE_URL,
+    databaseUrl: withUser(values.DATABASE_URL),
     databasePoolSize: values.DATABASE_POOL_SIZE,
     databaseTimeoutMs: values.DATABASE_TIMEOUT_SEC * 1000,
     smtpUrl: values.SMTP_URL,
