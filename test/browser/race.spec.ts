@@ -1,3 +1,4 @@
+import { raceMemoryKey } from '@pace/client/plans/raceMemory';
 import type { Page } from '@playwright/test';
 import { submitTime } from '../acceptance/screens/liveRace';
 import { MINUTE_MS } from '../acceptance/westernStates';
@@ -55,6 +56,39 @@ test('a missed tap is moved, a stray one undone, and a skipped station filled in
   await submitTime(runner, Date.parse(started_at!) + third * MINUTE_MS);
   await expect(runner.find('race.row.3.actual')).toHaveText(plannedClock);
   await expect(runner.find('race.row.3.run')).toContainText(`Elapsed ${Math.floor(third / 60)}:`);
+});
+
+test('the app opens on a live race, whether it remembers it rightly or not', async ({
+  runner,
+  user,
+  page,
+}) => {
+  const plan = await runRace(user, await savePlan(user), { stationCount: 1 });
+  const key = `pace.quick.${raceMemoryKey(user.id)}`;
+  const recall = () => page.evaluate((key) => localStorage.getItem(key), key);
+  async function openRemembering(planId: string) {
+    await page.evaluate(([key, id]) => localStorage.setItem(key, id), [key, planId]);
+    await page.goto('/');
+  }
+
+  await page.goto('/');
+  await runner.waitFor('live.arrived');
+  expect(await recall()).toBe(plan.id);
+
+  await openRemembering('a plan that is gone');
+  await runner.waitFor('live.arrived');
+  await expect(page.getByTestId('plans.screen')).toHaveCount(0);
+  await page.goBack();
+  await runner.tap('plans.openLive');
+  await runner.tap('live.menu');
+  await runner.tap('live.menu.dnf');
+  await runner.tap('confirm.yes');
+  await expect.poll(recall).toBeNull();
+
+  await openRemembering(plan.id);
+  await runner.waitFor('plans.empty');
+  await expect(page).toHaveURL('/');
+  expect(await recall()).toBeNull();
 });
 
 test('a DNF can be reopened, and a live race returned to draft', async ({ runner, user, page }) => {

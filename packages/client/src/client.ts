@@ -3,6 +3,7 @@ import { createCatalogStore, type CatalogStore } from './catalog/catalogStore';
 import { createCrewStore, type CrewStore } from './crew/crewStore';
 import { createFollowingStore } from './following/followingStore';
 import type { FollowingStore } from './following/types';
+import { createRaceMemory, raceMemoryKey } from './plans/raceMemory';
 import type { PlanStore } from './plans/types';
 import type { Platform } from './platform/platform';
 import { createRequestStore, type RequestStore } from './requests/requestStore';
@@ -19,6 +20,8 @@ import { createUsage, type Usage } from './usage/usage';
 export interface AccountClient {
   userId: string;
   plans: PlanStore;
+  /** Whether a race was live when the app was last open; `null` until that has been read. */
+  wasRacingAtom: Atom<boolean | null>;
   sync: Sync;
   shares: ShareStore;
   requests: RequestStore;
@@ -49,6 +52,7 @@ export function createClient(platform: Platform): Client {
     async eraseAccountData(userId) {
       await lastClosing;
       await platform.sql.erase(accountDatabaseName(userId));
+      await platform.quickStore.remove(raceMemoryKey(userId));
       await usage.erase(userId);
     },
   });
@@ -65,13 +69,17 @@ export function createClient(platform: Platform): Client {
     const profileTask = session.profileTask(userId);
     const tasks = [requests.task, profileTask, usage.task(userId)];
     const planSync = createAccountSync({ platform, store, userId, db, api, tasks });
+    const { plans } = planSync;
+    const raceMemory = createRaceMemory(platform.quickStore, store, { userId, plans });
     return {
       userId,
-      plans: planSync.plans,
+      plans,
+      wasRacingAtom: raceMemory.wasRacingAtom,
       sync: planSync.sync,
       shares: createShareStore({ platform, store, db, api, sync: planSync.sync, profileTask }),
       requests,
       async close() {
+        raceMemory.close();
         await planSync.close();
         await (await db).destroy();
       },

@@ -47,6 +47,14 @@ export function createPlanStore(options: PlanStoreOptions): PlanStore {
     }),
   );
 
+  const liveIdAtom = atom((get) => {
+    const summaries = get(summariesAtom);
+    if (summaries.state !== 'ready') return summaries.state === 'loading' ? undefined : null;
+    const live = summaries.value.find(({ status }) => status === 'live');
+    if (!live) return null;
+    return get(planAtom(live.id)).state === 'loading' ? undefined : live.id;
+  });
+
   const change: PlanStore['change'] = async (planId, wanted) => {
     const stamp = options.stamp(planId);
     // Made now, so that it shows the change by the time that this resolves.
@@ -80,5 +88,5 @@ export function createPlanStore(options: PlanStoreOptions): PlanStore {
     return queued;
   };
 
-  return { summariesAtom, planAtom, change };
+  return { summariesAtom, planAtom, liveIdAtom, change };
 }

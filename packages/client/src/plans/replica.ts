@@ -5,13 +5,7 @@ import { atom, type Atom, type PrimitiveAtom } from 'jotai/vanilla';
 import type { Siblings } from '../platform/device';
 import type { Store } from '../store';
 import { readBacklog, type Backlog } from './backlog';
-import {
-  readPlanState,
-  readPlanStates,
-  readSummaries,
-  storeSummary,
-  type PlanState,
-} from './localPlans';
+import { readPlanStates, readSummaries, storeSummary, type PlanState } from './localPlans';
 import type { PlanDatabase } from './tables';
 
 export interface ReplicaOptions {
@@ -72,12 +66,20 @@ export function createReplica(options: ReplicaOptions): Replica {
     read(work).catch((error: Error) => store.set(faultAtom, error.message));
   }
 
+  /** Plans that are asked for together are read together. */
+  async function readWantedPlans(db: PlanDatabase): Promise<void> {
+    const wantedIds = [...stateAtoms].flatMap(([id, held]) => (store.get(held) ? [] : id));
+    for (const state of await readPlanStates(db, wantedIds, recorder)) {
+      store.set(stateAtoms.get(state.id)!, state);
+    }
+  }
+
   function stateAtom(planId: string): Atom<PlanState | null> {
     const known = stateAtoms.get(planId);
     if (known) return known;
     const created = atom<PlanState | null>(null);
     stateAtoms.set(planId, created);
-    load(async (db) => store.set(created, await readPlanState(db, planId, recorder)));
+    load(readWantedPlans);
     return created;
   }
 

@@ -23,6 +23,8 @@ export interface PlanStore {
   summariesAtom: Atom<Loadable<PlanSummary[]>>;
   /** The same atom for the same id; it loads when first watched. */
   planAtom(planId: string): Atom<Loadable<LocalPlan>>;
+  /** The live plan, once it is ready to show; `null` if there is none, `undefined` until known. */
+  liveIdAtom: Atom<string | null | undefined>;
   /**
    * Resolves once the command is committed to the outbox and the atoms show it. Rejects with a
    * message for the user when the rules refuse it or the device cannot store it. An edit that was

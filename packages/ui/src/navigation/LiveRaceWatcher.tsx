@@ -1,12 +1,12 @@
+import { useAtomValue } from 'jotai';
 import { useEffect, useRef } from 'react';
-import { useClient } from '../hooks/useClient';
-import { useLivePlan } from '../hooks/useLivePlan';
+import { useAccount, useClient } from '../hooks/useClient';
 
-/** Tells of a race that was live when the app opened, and tags crash reports while one is. */
-export function LiveRaceWatcher({ onOpenedLive }: { onOpenedLive(planId: string): void }): null {
+/** Tells which race, if any, was live when the app opened, and tags crash reports while one is. */
+export function LiveRaceWatcher({ onOpened }: { onOpened(liveId: string | null): void }): null {
   const { monitoring } = useClient().platform;
-  const live = useLivePlan();
-  const isLive = Boolean(live);
+  const liveId = useAtomValue(useAccount().plans.liveIdAtom);
+  const isLive = Boolean(liveId);
   useEffect(() => {
     monitoring.setPlanStatus(isLive ? 'live' : null);
     return () => monitoring.setPlanStatus(null);
@@ -14,9 +14,9 @@ export function LiveRaceWatcher({ onOpenedLive }: { onOpenedLive(planId: string)
 
   const hasLooked = useRef(false);
   useEffect(() => {
-    if (live === undefined || hasLooked.current) return;
+    if (liveId === undefined || hasLooked.current) return;
     hasLooked.current = true;
-    if (live) onOpenedLive(live.id);
-  }, [live, onOpenedLive]);
+    onOpened(liveId);
+  }, [liveId, onOpened]);
   return null;
 }

@@ -7,10 +7,11 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useClient } from '../hooks/useClient';
 import { useColors } from '../theme/theme';
 import { darkPalette, type Palette } from '../theme/tokens';
+import { BehindLiveRace } from './BehindLiveRace';
 import { isOpen, linkingFor } from './linking';
 import { LiveRaceWatcher } from './LiveRaceWatcher';
 import type { Routes } from './routes';
@@ -28,11 +29,42 @@ function themeOf(colors: Palette): Theme {
   return { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.ground } };
 }
 
+const Screens = memo(function Screens({
+  isSignedIn,
+  isOpening,
+}: Record<'isSignedIn' | 'isOpening', boolean>): ReactElement {
+  return (
+    <Stack.Navigator
+      initialRouteName={isSignedIn ? 'MyPlans' : 'SignIn'}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => (
+        <ScreenGuard>
+          {route.name === 'MyPlans' ? (
+            <BehindLiveRace isOpening={isOpening}>{children}</BehindLiveRace>
+          ) : (
+            children
+          )}
+        </ScreenGuard>
+      )}
+    >
+      {(isSignedIn ? allScreens : publicScreens).map(({ name, title, component }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ title, animation: isSection(name) ? 'none' : 'default' }}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+});
+
 export function Navigator({ isSignedIn }: { isSignedIn: boolean }): ReactElement {
   const { serverUrl, monitoring } = useClient().platform;
   const colors = useColors();
   const container = useNavigationContainerRef<Routes>();
   const [isReady, setIsReady] = useState(false);
+  const [isOpening, setIsOpening] = useState(true);
   const linking = useMemo(() => linkingFor(serverUrl, isSignedIn), [serverUrl, isSignedIn]);
   const theme = useMemo(() => themeOf(colors), [colors]);
 
@@ -51,11 +83,12 @@ export function Navigator({ isSignedIn }: { isSignedIn: boolean }): ReactElement
     container.reset({ routes: [isOpen(name, isSignedIn) ? { name, params } : { name: 'SignIn' }] });
   }
 
-  function reopenRace(planId: string): void {
+  function reopenRace(planId: string | null): void {
+    setIsOpening(false);
     // A link to another screen, or a tap while the plans were loading, is the user's own choice.
     const [first, second] = container.getRootState()?.routes ?? [];
     const isUntouched = first?.name === 'MyPlans' && !first.params && !second;
-    if (isUntouched) container.navigate('LiveRace', { planId });
+    if (planId && isUntouched) container.navigate('LiveRace', { planId });
   }
 
   return (
@@ -69,23 +102,10 @@ export function Navigator({ isSignedIn }: { isSignedIn: boolean }): ReactElement
       onUnhandledAction={openFromHistory}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator
-        initialRouteName={isSignedIn ? 'MyPlans' : 'SignIn'}
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <ScreenGuard>{children}</ScreenGuard>}
-      >
-        {(isSignedIn ? allScreens : publicScreens).map(({ name, title, component }) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component}
-            options={{ title, animation: isSection(name) ? 'none' : 'default' }}
-          />
-        ))}
-      </Stack.Navigator>
+      <Screens isSignedIn={isSignedIn} isOpening={isOpening} />
       {isSignedIn && isReady && (
         <>
-          <LiveRaceWatcher onOpenedLive={reopenRace} />
+          <LiveRaceWatcher onOpened={reopenRace} />
           <ScreenPreloader screens={allScreens} />
         </>
       )}

@@ -1,5 +1,12 @@
 import { defineScreen, type ScreenDefinition } from './defineScreen';
 
+export const liveRaceScreen = defineScreen(
+  'LiveRace',
+  'plan/:planId/live',
+  'Live race',
+  () => import('../features/race/LiveRaceScreen'),
+);
+
 /** These exist only while someone is signed in. */
 export const accountScreens: ScreenDefinition[] = [
   defineScreen('MyPlans', '', 'My Plans', () => import('../features/plans/MyPlansScreen')),
@@ -45,12 +52,7 @@ export const accountScreens: ScreenDefinition[] = [
     'Request a race',
     () => import('../features/requests/RequestRaceScreen'),
   ),
-  defineScreen(
-    'LiveRace',
-    'plan/:planId/live',
-    'Live race',
-    () => import('../features/race/LiveRaceScreen'),
-  ),
+  liveRaceScreen,
   defineScreen(
     'ResultReview',
     'plan/:planId/result',
