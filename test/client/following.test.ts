@@ -77,9 +77,12 @@ describe('a dashboard', () => {
     device.network.setConnected(false);
     const sql = { ...device.sql, open: () => new Promise<never>(() => {}) };
     const app = openFollowerApp({ ...device.openPlatform(), sql });
+    const { value } = app.showDashboard(shared.code);
     await expect
-      .poll(app.showDashboard(shared.code).value)
-      .toMatchObject({ connection: 'offline', view: { plan: shared.plan } });
+      .poll(value)
+      .toMatchObject({ connection: 'connecting', view: { plan: shared.plan } });
+    device.clock.advance(0);
+    await expect.poll(value).toMatchObject({ connection: 'offline', view: { plan: shared.plan } });
     await expect.poll(app.showDashboard('ZZZZZZZZ').state).toBe('offline');
   });
 

@@ -1,6 +1,7 @@
 import { isWellFormed } from '@pace/core/sharing/links';
 import type { ShareLink } from '@pace/core/sharing/types';
 import { atom, type Atom, type Getter } from 'jotai/vanilla';
+import { selectAtom } from 'jotai/vanilla/utils';
 import { sendRequest, type HttpLink } from '../http/request';
 import { keepFresh } from '../keepFresh';
 import { newId } from '../ids';
@@ -26,6 +27,12 @@ function ifStorageWorks<Value>(work: Promise<Value>): Promise<Value | null> {
   return work.catch(() => null);
 }
 
+/** Most news of a runner leaves the list as it was. */
+function isSameList(a: Loadable<Follow[]>, b: Loadable<Follow[]>): boolean {
+  if (a.state !== 'ready' || b.state !== 'ready') return a === b;
+  return a.value.length === b.value.length && a.value.every((one, index) => one === b.value[index]);
+}
+
 export function createFollowingStore(
   platform: FollowingPlatform,
   store: Store,
@@ -39,6 +46,9 @@ export function createFollowingStore(
 
   function showFollows(follows: Follow[]): void {
     const value = follows.filter(({ status }) => status !== 'left');
+    const shown = store.get(followsAtom);
+    // Each runner reads the list as it starts, which must not draw all the others again.
+    if (shown.state === 'ready' && JSON.stringify(shown.value) === JSON.stringify(value)) return;
     store.set(followsAtom, { state: 'ready', value });
   }
 
@@ -105,7 +115,11 @@ export function createFollowingStore(
         runner?.state === 'ready' ? runner.value.view.plan.status : 'unknown',
       );
     };
-    return { ...follows, value: [...follows.value].sort((a, b) => rank(a) - rank(b)) };
+    const ranked = follows.value.map((follow) => ({ follow, rank: rank(follow) }));
+    return {
+      ...follows,
+      value: ranked.sort((a, b) => a.rank - b.rank).map(({ follow }) => follow),
+    };
   }
 
   async function followSession(): Promise<void> {
@@ -120,7 +134,7 @@ export function createFollowingStore(
   followsAtom.onMount = () => keepFresh(platform, membership.pushAndPull);
 
   return {
-    followsAtom: atom(inOrderOfInterest),
+    followsAtom: selectAtom(atom(inOrderOfInterest), (follows) => follows, isSameList),
     readFollows: cache.read,
     runnerAtom,
     async follow(link) {

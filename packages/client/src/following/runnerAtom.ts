@@ -78,7 +78,10 @@ export function createRunnerAtom(
     void memory.recall().then(({ access, sighting }) => {
       if (!isWatched) return;
       if (sighting && !lastSighting()) store.set(sightingAtom, { state: 'ready', value: sighting });
-      stop = watch(access);
+      const connect = (): void => void (stop = watch(access));
+      // What the device remembers is drawn before a whole list of runners starts to connect.
+      if (sighting) stop = platform.clock.after(0, connect);
+      else connect();
     });
     return () => {
       isWatched = false;

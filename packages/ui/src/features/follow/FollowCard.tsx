@@ -61,7 +61,7 @@ export function FollowCard({ follow, onOpen, onRemove }: FollowCardProps): React
   );
 }
 
-/** News of one runner draws the list again, but not the other runners. */
+/** A change to the list does not draw its runners again. */
 const LiveSummary = memo(function LiveSummary({ follow }: { follow: Follow }): ReactElement {
   const runner = useAtomValue(useClient().following.runnerAtom(follow));
   if (runner.state !== 'ready') return <Absence follow={follow} state={runner.state} />;

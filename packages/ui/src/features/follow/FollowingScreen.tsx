@@ -13,11 +13,12 @@ import { FollowCard } from './FollowCard';
 import { FollowForm } from './FollowForm';
 import { UnfollowDialog } from './UnfollowDialog';
 
-const FIRST_SCREENFUL = 8;
+/** Each card works out a forecast, so the tap is answered with a few and the rest follow. */
+const FIRST_PAINT_CARDS = 3;
 
 export default function FollowingScreen({ navigation }: ScreenProps<'Following'>): ReactElement {
   const follows = useAtomValue(useClient().following.followsAtom);
-  const drawnCount = useDeferredValue(Infinity, FIRST_SCREENFUL);
+  const drawnCount = useDeferredValue(Infinity, FIRST_PAINT_CARDS);
   const [isAdding, setIsAdding] = useState(false);
   const [leaving, setLeaving] = useState<ShareLink | null>(null);
 
