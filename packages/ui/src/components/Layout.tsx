@@ -1,23 +1,24 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useIsWide } from '../hooks/useIsWide';
+import { styleForEach } from '../theme/theme';
 import { space, type Space } from '../theme/tokens';
 
 export interface StackProps extends ViewProps {
   gap?: Space;
-  align?: ViewStyle['alignItems'];
+  align?: keyof typeof alignments;
   /** Takes the room that its siblings leave. */
   grow?: boolean;
 }
 
 export function Stack({ gap = 'md', align, grow, style, ...rest }: StackProps): ReactElement {
   return (
-    <View {...rest} style={[{ gap: space[gap], alignItems: align }, grow && styles.grow, style]} />
+    <View {...rest} style={[gaps[gap], align && alignments[align], grow && styles.grow, style]} />
   );
 }
 
 interface RowProps extends StackProps {
-  justify?: ViewStyle['justifyContent'];
+  justify?: keyof typeof justifications;
   wrap?: boolean;
 }
 
@@ -27,7 +28,7 @@ export function Row({ justify, wrap, style, ...rest }: RowProps): ReactElement {
       gap="sm"
       align="center"
       {...rest}
-      style={[styles.row, wrap && styles.wrap, { justifyContent: justify }, style]}
+      style={[styles.row, wrap && styles.wrap, justify && justifications[justify], style]}
     />
   );
 }
@@ -66,6 +67,22 @@ export function Grid({ gap, children }: { gap: Space; children: ReactNode }): Re
     </View>
   );
 }
+
+const gaps = StyleSheet.create(styleForEach(space, (gap) => ({ gap })));
+
+const alignments = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const justifications = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'flex-end': { justifyContent: 'flex-end' },
+  'space-between': { justifyContent: 'space-between' },
+});
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

@@ -5,7 +5,7 @@ import {
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import { useColors } from '../theme/theme';
+import { makeStyles, styleForEach } from '../theme/theme';
 import { LARGE_TEXT_SCALE, typeScale, type TextVariant, type Tone } from '../theme/tokens';
 import { keepTimesWhole } from './keepTimesWhole';
 
@@ -32,12 +32,12 @@ export function Text({
   children,
   ...rest
 }: TextProps): ReactElement {
-  const color = useColors()[tone];
+  const tones = useToneStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={maxGrowth[variant] ?? 2}
       {...rest}
-      style={[styles.base, styles[variant], { color, textAlign: align }, style]}
+      style={[styles.base, styles[variant], tones[tone], align && styles[align], style]}
     >
       {typeset(children)}
     </NativeText>
@@ -51,5 +51,10 @@ export function Heading({ level = 2, ...rest }: TextProps & { level?: 1 | 2 | 3 
 
 const styles = StyleSheet.create({
   base: { fontVariant: ['tabular-nums'], flexShrink: 1 },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   ...typeScale,
 });
+
+const useToneStyles = makeStyles((colors) => styleForEach(colors, (color) => ({ color })));

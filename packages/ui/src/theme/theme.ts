@@ -20,3 +20,12 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return sheet;
   };
 }
+
+/** A sheet's styles are compiled once, and an inline style again for every element that has it. */
+export function styleForEach<Name extends string, Value, Style>(
+  tokens: Record<Name, Value>,
+  toStyle: (value: Value) => Style,
+): Record<Name, Style> {
+  const styles = Object.entries<Value>(tokens).map(([name, value]) => [name, toStyle(value)]);
+  return Object.fromEntries(styles);
+}
