@@ -73,6 +73,6 @@ export async function splitEdit(world: World) {
   await assertText(device, 'plan.version', 'Version 2');
   await assertText(device, 'plan.finish', '28:15');
   const shiftedMin = beforeMin.map((minutes, index) => (index < 2 ? minutes : minutes + 15));
-  assert.deepEqual(await readAllPlannedMin(device), shiftedMin);
+  await eventually(async () => assert.deepEqual(await readAllPlannedMin(device), shiftedMin));
   await eventually(async () => assert.equal((await storedPlan(world, email)).version, 2));
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsWide } from '../hooks/useIsWide';
 import { space } from '../theme/tokens';
+import { AfterAnswer } from './AfterAnswer';
 import { Row } from './Layout';
 
 const LEAST_WIDTH = 340;
@@ -18,17 +19,18 @@ interface PanesProps {
  * one follows the other, and the `Screen` scrolls.
  */
 export function Panes({ answer, table, tableShare = 2 }: PanesProps): ReactElement {
+  const later = <AfterAnswer>{table}</AfterAnswer>;
   if (!useIsWide())
     return (
       <>
         {answer}
-        {table}
+        {later}
       </>
     );
   return (
     <Row grow gap="xl" align="stretch">
       <Pane share={1}>{answer}</Pane>
-      <Pane share={tableShare}>{table}</Pane>
+      <Pane share={tableShare}>{later}</Pane>
     </Row>
   );
 }

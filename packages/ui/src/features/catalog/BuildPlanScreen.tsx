@@ -2,6 +2,7 @@ import { findListing, INACTIVE_RACE_MESSAGE } from '@pace/core/catalog/browse';
 import type { CourseData } from '@pace/core/catalog/types';
 import { useAtomValue } from 'jotai';
 import { useDeferredValue, type ReactElement } from 'react';
+import { AfterAnswer } from '../../components/AfterAnswer';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Layout';
 import { ErrorNotice } from '../../components/Notice';
@@ -23,8 +24,7 @@ function Planner({ data }: { data: CourseData }): ReactElement {
   const form = usePlanForm(data);
   const isWide = useIsWide();
   const units = useUnits();
-  // The long table follows the opening and each keystroke, without holding up the answer.
-  const showsDetail = useDeferredValue(true, false);
+  // The long table follows each keystroke, without holding up the answer.
   const tabledPlan = useDeferredValue(form.plan);
   const slab = <TargetSlab course={course} plan={form.plan} />;
   const generate = (
@@ -54,13 +54,17 @@ function Planner({ data }: { data: CourseData }): ReactElement {
             {!isWide && slab}
             <PlanFields course={course} form={form} />
             {isWide && generate}
-            {showsDetail && <CourseCard course={course} />}
+            <AfterAnswer>
+              <CourseCard course={course} />
+            </AfterAnswer>
           </>
         }
         second={
           <>
             {isWide && slab}
-            {showsDetail && <SplitsPreview stations={course.stations} plan={tabledPlan} />}
+            <AfterAnswer>
+              <SplitsPreview stations={course.stations} plan={tabledPlan} />
+            </AfterAnswer>
           </>
         }
       />

@@ -4,7 +4,7 @@ import type { Loadable } from '@pace/client/loadable';
 import { normalizeToken } from '@pace/core/sharing/links';
 import { mayCorrect } from '@pace/core/sync/records';
 import { useAtomValue } from 'jotai';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useClient } from '../../hooks/useClient';
@@ -47,8 +47,6 @@ function CrewDashboard({
   const units = useUnits();
   const crewRace = useCrewRace(desk, runner.view.plan.id);
   const race = useWatchedRace(runner, crewRace.state === 'ready' ? crewRace.value.plan : undefined);
-  // The tick must not wait for the long table to be drawn again.
-  const drawn = useDeferredValue(race.progress);
   const [isStarting, setIsStarting] = useState(false);
 
   if (crewRace.state !== 'ready') {
@@ -56,7 +54,7 @@ function CrewDashboard({
       <Dashboard
         runner={runner}
         race={race}
-        table={<RaceTable progress={drawn} units={units} namesEveryRecorder />}
+        table={<RaceTable progress={race.progress} units={units} namesEveryRecorder />}
       >
         {crewRace.state === 'failed' && (
           <Notice
@@ -76,7 +74,7 @@ function CrewDashboard({
     <Dashboard
       runner={runner}
       race={race}
-      table={<EditableRaceTable progress={drawn} controls={controls} units={units} />}
+      table={<EditableRaceTable progress={race.progress} controls={controls} units={units} />}
       banner={
         <>
           <SyncStrip sync={sync} />

@@ -4,6 +4,7 @@ import { estimatedKm } from '@pace/core/sharing/whereabouts';
 import { formatDistance } from '@pace/core/units/units';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { CourseProfile } from '../../charts/CourseProfile';
+import { AfterAnswer } from '../../components/AfterAnswer';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
 import { Panes } from '../../components/Panes';
@@ -68,8 +69,10 @@ export function Dashboard({
             )}
             {children}
             <Windows {...race} />
-            {!isWide && profile}
-            <CrewFacts {...race} />
+            <AfterAnswer>
+              {!isWide && profile}
+              <CrewFacts {...race} />
+            </AfterAnswer>
           </>
         }
         table={

@@ -3,12 +3,13 @@ import type { Plan, PlanSummary } from '@pace/core/plan/types';
 import { formatDate, formatElapsed } from '@pace/core/time/format';
 import { atom, useAtomValue } from 'jotai';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { AfterAnswer } from '../../components/AfterAnswer';
 import { Button } from '../../components/Button';
 import { Checkbox } from '../../components/Choices';
 import { Dialog } from '../../components/Dialog';
 import { Stack } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
-import { EmptyState, NotReady } from '../../components/States';
+import { EmptyState, LoadingState, NotReady } from '../../components/States';
 import { WithPlan } from '../../components/WithPlan';
 import { useAccount, useClient } from '../../hooks/useClient';
 import type { ScreenProps } from '../../navigation/routes';
@@ -90,6 +91,7 @@ function SideBySide({ idList }: { idList: string }): ReactElement {
     () =>
       atom((get) => {
         const opened = idList.split(',').map((id) => get(plans.planAtom(id)));
+        if (opened.some(({ state }) => state === 'loading')) return null;
         return comparePlans(
           opened.flatMap((local) => (local.state === 'ready' ? [local.value.plan] : [])),
         );
@@ -98,10 +100,13 @@ function SideBySide({ idList }: { idList: string }): ReactElement {
   );
   const comparison = useAtomValue(comparisonAtom);
   useEffect(() => usage.track('plans_compared'), [usage]);
+  if (!comparison) return <LoadingState />;
   return (
     <>
       <GoalsAnswer goals={comparison.goals} />
-      <ComparisonTable comparison={comparison} />
+      <AfterAnswer>
+        <ComparisonTable comparison={comparison} />
+      </AfterAnswer>
     </>
   );
 }

@@ -4,6 +4,7 @@ import type { Plan } from '@pace/core/plan/types';
 import { raceProgress, type RaceProgress } from '@pace/core/race/progress';
 import { formatCount } from '@pace/core/units/units';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { AfterAnswer } from '../../components/AfterAnswer';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -32,10 +33,9 @@ function PlanDetail({ plan }: { plan: Plan }): ReactElement {
   const isWide = useIsWide();
   const progress = useMemo(() => raceProgress(plan), [plan]);
   const overview = <PlanOverview progress={progress} />;
-  // The answer is painted first, and the long table straight after it.
-  const hasPainted = useDeferredValue(true, false);
-  const table = hasPainted && <SplitsTable planId={plan.id} table={progress} />;
-  const background = hasPainted && <PlanBackground plan={plan} table={progress} />;
+  // A save on a screen above this one does not wait for the long table.
+  const table = <SplitsTable planId={plan.id} table={useDeferredValue(progress)} />;
+  const background = <PlanBackground plan={plan} table={progress} />;
   return (
     <Screen
       scroll={!isWide}
@@ -64,8 +64,10 @@ function PlanDetail({ plan }: { plan: Plan }): ReactElement {
       ) : (
         <>
           {overview}
-          {table}
-          {background}
+          <AfterAnswer>
+            {table}
+            {background}
+          </AfterAnswer>
         </>
       )}
     </Screen>

@@ -5,7 +5,7 @@ import { formatSwing } from '@pace/core/race/swings';
 import { formatDelta, formatElapsed } from '@pace/core/time/format';
 import { minutesBetween } from '@pace/core/time/instant';
 import { formatDistance, formatPace, NO_FIGURE } from '@pace/core/units/units';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { Table, TableRow, type TableColumn } from '../../components/Table';
 import { Text } from '../../components/Text';
@@ -24,7 +24,12 @@ interface RaceTableProps {
 }
 
 /** Every station's planned, actual and projected time. Cells are `race.row.<seq>.<column>`. */
-export const RaceTable = memo(function RaceTable(props: RaceTableProps): ReactElement {
+export function RaceTable(props: RaceTableProps): ReactElement {
+  // A new time shows first where it matters, and then in the long table.
+  return <StationRows {...props} progress={useDeferredValue(props.progress)} />;
+}
+
+const StationRows = memo(function StationRows(props: RaceTableProps): ReactElement {
   const { progress, units, namesEveryRecorder = false, onPressRow } = props;
   const hasStarted = progress.plan.status !== 'draft';
   const hasLegColumns = useIsWide() && hasStarted;

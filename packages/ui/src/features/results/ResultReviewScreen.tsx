@@ -3,6 +3,7 @@ import { raceProgress } from '@pace/core/race/progress';
 import { formatDate } from '@pace/core/time/format';
 import { localDateAt } from '@pace/core/time/zone';
 import { useMemo, useState, type ReactElement } from 'react';
+import { AfterAnswer } from '../../components/AfterAnswer';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmDialog, Dialog } from '../../components/Dialog';
@@ -91,7 +92,9 @@ function ResultReview({ plan }: { plan: Plan }): ReactElement {
                 <DeltaChart progress={progress} units={units} />
               </Card>
             )}
-            <SwingsCard progress={progress} />
+            <AfterAnswer>
+              <SwingsCard progress={progress} />
+            </AfterAnswer>
           </>
         }
         table={<EditableRaceTable {...race} units={units} />}

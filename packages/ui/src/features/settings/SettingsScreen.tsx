@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { AfterAnswer } from '../../components/AfterAnswer';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
@@ -37,10 +38,10 @@ export default function SettingsScreen(): ReactElement | null {
           </>
         }
         second={
-          <>
+          <AfterAnswer>
             <PrivacyCard profile={profile} />
             <LeavingCard />
-          </>
+          </AfterAnswer>
         }
       />
     </Screen>

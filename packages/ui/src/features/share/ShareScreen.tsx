@@ -1,6 +1,7 @@
 import type { Plan } from '@pace/core/plan/types';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
+import { AfterAnswer } from '../../components/AfterAnswer';
 import { Columns } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { EmptyState, NotReady } from '../../components/States';
@@ -43,10 +44,10 @@ function Links({ plan }: { plan: Plan }): ReactElement {
       firstShare={0.5}
       first={<FollowLink plan={plan} code={code} />}
       second={
-        <>
+        <AfterAnswer>
           {code && <FollowerList followers={followers} />}
           <CrewLinkCard plan={plan} secret={secret} />
-        </>
+        </AfterAnswer>
       }
     />
   );

@@ -7,6 +7,7 @@ import { Pressable, View } from 'react-native';
 import { IconButton } from '../../../components/Button';
 import { Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { useAccount, useClient } from '../../../hooks/useClient';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { useUnits } from '../../../hooks/useUnits';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -30,6 +31,8 @@ export const PlanListRow = memo(function PlanListRow({
   const styles = useStyles();
   const isWide = useIsWide();
   const navigation = useAppNavigation();
+  const { store } = useClient();
+  const { plans } = useAccount();
   const canDelete = plan.status !== 'live';
   const screen = plan.status === 'completed' ? 'ResultReview' : 'PlanDetail';
   return (
@@ -40,6 +43,8 @@ export const PlanListRow = memo(function PlanListRow({
             <Pressable
               role="button"
               disabled={isSwiping}
+              // The plan is read from the database while the finger is still down.
+              onPressIn={() => store.get(plans.planAtom(plan.id))}
               onPress={() => navigation.navigate(screen, { planId: plan.id })}
               style={({ pressed }) => [styles.body, pressed && styles.pressed]}
               testID="plans.row"
