@@ -91,6 +91,26 @@ test('the app opens on a live race, whether it remembers it rightly or not', asy
   expect(await recall()).toBeNull();
 });
 
+test('Back from a link stays on My Plans, though a live race loads later', async ({
+  runner,
+  user,
+  page,
+}) => {
+  await runRace(user, await savePlan(user), { stationCount: 1 });
+  await page.route(
+    '**/sync/tags',
+    async (route) => {
+      await runner.waitFor('plans.screen');
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await page.goto('/privacy');
+  await runner.tap('screen.back');
+  await runner.tap('plans.openLive');
+  await expect(runner.find('live.next')).toHaveText('Red Star Ridge');
+});
+
 test('a DNF can be reopened, and a live race returned to draft', async ({ runner, user, page }) => {
   const plan = await runRace(user, await savePlan(user), { stationCount: 4 });
   await page.goto(`/plan/${plan.id}/live`);

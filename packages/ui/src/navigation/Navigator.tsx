@@ -65,6 +65,8 @@ export function Navigator({ isSignedIn }: { isSignedIn: boolean }): ReactElement
   const container = useNavigationContainerRef<Routes>();
   const [isReady, setIsReady] = useState(false);
   const [isOpening, setIsOpening] = useState(true);
+  // Signing in opens the app afresh.
+  if (!isSignedIn && !isOpening) setIsOpening(true);
   const linking = useMemo(() => linkingFor(serverUrl, isSignedIn), [serverUrl, isSignedIn]);
   const theme = useMemo(() => themeOf(colors), [colors]);
 
@@ -83,12 +85,18 @@ export function Navigator({ isSignedIn }: { isSignedIn: boolean }): ReactElement
     container.reset({ routes: [isOpen(name, isSignedIn) ? { name, params } : { name: 'SignIn' }] });
   }
 
+  function noteReady(): void {
+    setIsReady(true);
+    // A link to another screen is the user's own choice, and so is going home from there.
+    if (isSignedIn && container.getCurrentRoute()?.name !== 'MyPlans') setIsOpening(false);
+  }
+
   function reopenRace(planId: string | null): void {
     setIsOpening(false);
-    // A link to another screen, or a tap while the plans were loading, is the user's own choice.
+    // A tap while the plans were loading is left to stand.
     const [first, second] = container.getRootState()?.routes ?? [];
     const isUntouched = first?.name === 'MyPlans' && !first.params && !second;
-    if (planId && isUntouched) container.navigate('LiveRace', { planId });
+    if (planId && isOpening && isUntouched) container.navigate('LiveRace', { planId });
   }
 
   return (
@@ -100,7 +108,7 @@ export function Navigator({ isSignedIn }: { isSignedIn: boolean }): ReactElement
         formatter: (options) => (options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME),
       }}
       onUnhandledAction={openFromHistory}
-      onReady={() => setIsReady(true)}
+      onReady={noteReady}
     >
       <Screens isSignedIn={isSignedIn} isOpening={isOpening} />
       {isSignedIn && isReady && (
