@@ -47,7 +47,7 @@ export function createFollowingStore(
   function showFollows(follows: Follow[]): void {
     const value = follows.filter(({ status }) => status !== 'left');
     const shown = store.get(followsAtom);
-    // Each runner reads the list as it starts, which must not draw all the others again.
+    // News of one runner has the list read, which must not draw all the others again.
     if (shown.state === 'ready' && JSON.stringify(shown.value) === JSON.stringify(value)) return;
     store.set(followsAtom, { state: 'ready', value });
   }
@@ -61,7 +61,11 @@ export function createFollowingStore(
   }
 
   async function accessTo({ kind, token }: ShareLink): Promise<FeedAccess> {
-    const known = (await ifStorageWorks(cache.read()))?.find((follow) => follow.token === token);
+    const shown = store.get(followsAtom);
+    const findIn = (follows: Follow[] | null) => follows?.find((follow) => follow.token === token);
+    const known =
+      findIn(shown.state === 'ready' ? shown.value : null) ??
+      findIn(await ifStorageWorks(cache.read()));
     return { kind, token, followId: known?.follow_id ?? newId() };
   }
 
