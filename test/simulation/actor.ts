@@ -106,6 +106,9 @@ export async function createActor(name: string, serverUrl: string, wire: Wire, a
       client = start();
       stores = await openStores(client, access);
       await stores.sync.countUnsent();
+      await wire.settle();
+      // A crew's feed connects on a timer of no length, which a frozen clock would never fire.
+      device.clock.advance(0);
     },
     close: () => stop().then(device.dispose),
   };
