@@ -2,8 +2,8 @@ import { MAX_USAGE_BATCH, USAGE_EVENTS } from '@pace/core/usage/events';
 import type { FastifyInstance } from 'fastify';
 import { DateTime } from 'luxon';
 import { array, object, string } from 'yup';
-import { loadProfile } from '../account/profiles';
 import type { ServerContext } from '../context';
+import type { Database } from '../database/database';
 import { parseInput } from '../http/input';
 
 const batchSchema = object({ events: array().required().max(MAX_USAGE_BATCH) });
@@ -19,6 +19,17 @@ const eventSchema = object({
   .required()
   .strict();
 
+/** The lock keeps a batch from landing just after the switch went off or the account was deleted. */
+async function holdConsent(trx: Database, userId: string): Promise<boolean> {
+  const profile = await trx
+    .selectFrom('profiles')
+    .select('share_usage')
+    .where('id', '=', userId)
+    .forShare()
+    .executeTakeFirst();
+  return profile?.share_usage ?? false;
+}
+
 export function usageRoutes(app: FastifyInstance, context: ServerContext): void {
   const { db, requireUser } = context;
   const batches = context.throttle({ name: 'usage', limit: 300, windowSec: 3600 });
@@ -31,10 +42,11 @@ export function usageRoutes(app: FastifyInstance, context: ServerContext): void 
     const rows = events
       .filter((event) => eventSchema.isValidSync(event))
       .map(({ id, name, occurred_on }) => ({ user_id: user.id, id, name, occurred_on }));
-    if (rows.length > 0 && (await loadProfile(db, user.id)).share_usage) {
-      const insert = db.insertInto('usage_events').values(rows);
+    await db.transaction().execute(async (trx) => {
+      if (rows.length === 0 || !(await holdConsent(trx, user.id))) return;
+      const insert = trx.insertInto('usage_events').values(rows);
       await insert.onConflict((conflict) => conflict.doNothing()).execute();
-    }
+    });
     reply.status(204);
   });
 }
