@@ -72,6 +72,7 @@ export function makeContent(overrides: Partial<PlanContent> = {}): PlanContent {
     race_date: '2027-06-26',
     start_time_local: '05:00',
     reference_count: 120,
+    reference_band: 0.05,
     used_all_finishers: false,
     splits: STATIONS.map(({ planned }, index) => ({
       station_id: testId(101 + index),
