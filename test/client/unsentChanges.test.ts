@@ -182,3 +182,18 @@ test('a refused delete that is tried again takes the plan off the list at once',
   await phone.sync.retry(phone.refused()[0]);
   expect(phone.listedIds()).toEqual([]);
 });
+
+test('a refused write restores no copy of a plan whose delete is still unsent', async () => {
+  const { phone, website, planId } = await twoDevices();
+  await phone.plans.change(planId, edit(phone.shownPlan(planId), { name: 'Mine' }));
+  await website.plans.change(planId, edit(website.shownPlan(planId), { name: 'Theirs' }));
+  await website.sent();
+  phone.network.setConnected(true);
+  await expect.poll(phone.refused).toHaveLength(1);
+
+  phone.network.setConnected(false);
+  await phone.plans.change(planId, DELETE_DRAFT);
+  await expect(phone.sync.retry(phone.refused()[0])).rejects.toThrow('once that has been sent');
+  expect(phone.listedIds()).toEqual([]);
+  expect(phone.refused()).toHaveLength(1);
+});

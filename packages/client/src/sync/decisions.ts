@@ -1,6 +1,7 @@
 import { duplicateContent } from '@pace/core/plan/create';
 import type { CommandStamp } from '@pace/core/sync/commands';
 import { retryCommands, type RefusedWrite } from '@pace/core/sync/retry';
+import { refused } from '@pace/core/sync/verdicts';
 import { newId } from '../ids';
 import { readPlanState } from '../plans/localPlans';
 import { keepRefused, RefusedError, removeFromOutbox, tryToQueue } from '../plans/outbox';
@@ -33,7 +34,15 @@ export function createDecisions(
   return {
     retry: (write) =>
       replace(write, async (trx, touch) => {
-        const { plan: before } = await readPlanState(trx, write.seenPlan.id, replica.recorder);
+        const { plan: before, queued } = await readPlanState(
+          trx,
+          write.seenPlan.id,
+          replica.recorder,
+        );
+        // The server may yet refuse that delete, and a restored copy would then double the race.
+        if (!before && queued.some(({ type }) => type === 'plan.delete')) {
+          throw new RefusedError(refused('plan_gone', 'Try again once that has been sent.'));
+        }
         const commands = retryCommands(write, before, newId);
         let plan = before;
         let refusedCount = 0;
