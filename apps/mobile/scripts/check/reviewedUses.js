@@ -14,6 +14,7 @@ module.exports = {
 
   // Each is tested for before it is used.
   '@react-navigation/elements': 'navigator',
+  jotai: 'window',
   'qrcode-generator': 'define',
   'react-native-gesture-handler': 'navigator window',
   'react-native-get-random-values': 'RN$Bridgeless',
