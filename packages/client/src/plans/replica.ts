@@ -33,6 +33,8 @@ export interface Replica {
   read<Result>(work: (db: PlanDatabase) => Promise<Result>): Promise<Result>;
   /** Resolves once the transaction has committed and the atoms show it. */
   write<Result>(work: (trx: PlanDatabase, touch: Touch) => Promise<Result>): Promise<Result>;
+  /** Brings the summaries and the backlog up to date without waiting to hear from another tab. */
+  rereadLists(): Promise<void>;
   /** Lets the writes in hand finish. */
   close(): Promise<void>;
 }
@@ -107,11 +109,13 @@ export function createReplica(options: ReplicaOptions): Replica {
     options.onSiblingChange();
   });
 
-  load(async (db) => {
+  async function readLists(db: PlanDatabase): Promise<void> {
     store.set(backlogAtom, await readBacklog(db));
     const summaries = await readSummaries(db);
     store.set(summariesAtom, new Map(summaries.map((summary) => [summary.id, summary])));
-  });
+  }
+
+  load(readLists);
 
   return {
     recorder,
@@ -121,6 +125,7 @@ export function createReplica(options: ReplicaOptions): Replica {
     faultAtom,
     read,
     write,
+    rereadLists: () => read(readLists),
     close() {
       stopListening();
       return turns.waitForUnlock();

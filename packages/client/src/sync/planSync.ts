@@ -79,12 +79,18 @@ export function createPlanSync(options: PlanSyncOptions): PlanSync {
   const replica = createReplica({ ...options, siblings, onSiblingChange });
   const downlink = options.openDownlink(replica, nudge);
 
+  async function noteCaughtUp(): Promise<void> {
+    if (store.get(hasCaughtUpAtom)) return;
+    // Another tab may have stored the plans a moment ago, and its word may still be on the way.
+    if (!store.get(replica.summariesAtom)?.size) await replica.rereadLists();
+    store.set(hasCaughtUpAtom, true);
+  }
+
   async function listSteps(): Promise<Step[]> {
     const { live, others } = await listPushSteps(replica, push, monitoring);
     const rest = [downlink.liveStep, ...others, ...downlink.otherSteps];
-    const noteCaughtUp = { run: async () => store.set(hasCaughtUpAtom, true) };
     const background = tasks.map((task) => ({ run: () => task.run(), isBackground: true }));
-    return [...live, ...rest, noteCaughtUp, ...background];
+    return [...live, ...rest, { run: noteCaughtUp }, ...background];
   }
 
   const stamp = (planId: string): CommandStamp => ({
